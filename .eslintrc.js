@@ -1,0 +1,59 @@
+// Each layer may import only the layers before it.
+const LAYERS = ['native', 'audio', 'projects', 'i18n', 'theme', 'context', 'components', 'screens'];
+
+const layerZones = LAYERS.slice(0, -1).map((layer, index) => ({
+  target: `./src/${layer}`,
+  from: LAYERS.slice(index + 1).map(higherLayer => `./src/${higherLayer}`),
+}));
+
+module.exports = {
+  root: true,
+  extends: '@react-native',
+  plugins: ['import'],
+  ignorePatterns: ['build/', 'android/', 'ios/', 'vendor/'],
+  settings: { 'import/resolver': { node: { extensions: ['.ts', '.tsx', '.js'] } } },
+  rules: {
+    'import/no-duplicates': 'error',
+    'import/order': [
+      'error',
+      {
+        groups: ['builtin', 'external', ['parent', 'sibling', 'index']],
+        'newlines-between': 'always',
+        alphabetize: { order: 'asc', caseInsensitive: true },
+      },
+    ],
+    'import/no-restricted-paths': [
+      'error',
+      {
+        zones: [
+          ...layerZones,
+          { target: ['./src', './App.tsx', './index.js'], from: './dev' },
+          {
+            target: [...LAYERS.slice(1).map(layer => `./src/${layer}`), './App.tsx'],
+            from: './src/native/adapters',
+            message: 'Only index.js imports the adapters.',
+          },
+        ],
+      },
+    ],
+  },
+  overrides: [
+    {
+      files: ['*.ts', '*.tsx', '*.mts'],
+      parser: '@typescript-eslint/parser',
+      plugins: ['@typescript-eslint'],
+      rules: {
+        '@typescript-eslint/consistent-type-imports': 'error',
+        '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+        '@typescript-eslint/no-explicit-any': 'error',
+      },
+    },
+    {
+      files: ['**/__tests__/**', 'e2e/**'],
+      rules: {
+        '@typescript-eslint/explicit-function-return-type': 'off',
+        'import/no-restricted-paths': 'off',
+      },
+    },
+  ],
+};

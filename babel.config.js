@@ -1,0 +1,6 @@
+module.exports = {
+  // nativewind/babel includes the worklets plugin.
+  presets: ['module:@react-native/babel-preset', 'nativewind/babel'],
+  // zod uses `export * as`.
+  plugins: ['@babel/plugin-transform-export-namespace-from'],
+};
