@@ -14,14 +14,7 @@ module.exports = {
   settings: { 'import/resolver': { node: { extensions: ['.ts', '.tsx', '.js'] } } },
   rules: {
     'import/no-duplicates': 'error',
-    'import/order': [
-      'error',
-      {
-        groups: ['builtin', 'external', ['parent', 'sibling', 'index']],
-        'newlines-between': 'always',
-        alphabetize: { order: 'asc', caseInsensitive: true },
-      },
-    ],
+    'import/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true } }],
     'import/no-restricted-paths': [
       'error',
       {

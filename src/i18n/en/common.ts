@@ -1,0 +1,15 @@
+export const common = {
+  appName: 'Tunefinch',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  done: 'Done',
+  tryAgain: 'Try again',
+  openSettings: 'Open Settings',
+  backToProjects: 'Back to Projects',
+  lowStorage: {
+    title: 'Your phone is almost full',
+    message: 'There may not be room to finish. Free up some space first, or go ahead anyway.',
+    proceed: 'Continue anyway',
+  },
+};

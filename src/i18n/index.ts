@@ -1,0 +1,10 @@
+import { common } from './en/common';
+import { errors } from './en/errors';
+import { music } from './en/music';
+
+/** Every text that users see. */
+export const strings = {
+  common,
+  errors,
+  music,
+};

@@ -1,0 +1,25 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { StatusBar } from 'react-native';
+
+import { ProjectsScreen } from '../screens/projects/ProjectsScreen';
+import { usePalette, useThemeName } from '../theme/ThemeProvider';
+import type { RootRoutes } from './routes';
+
+const Stack = createNativeStackNavigator<RootRoutes>();
+
+export function RootNavigator(): ReactElement {
+  const isDark = useThemeName() === 'dark';
+  const { background } = usePalette();
+  const theme = { ...DefaultTheme, dark: isDark, colors: { ...DefaultTheme.colors, background } };
+
+  return (
+    <NavigationContainer theme={theme}>
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Projects" component={ProjectsScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
