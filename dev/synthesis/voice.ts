@@ -70,7 +70,7 @@ function createWavetable(pitchHz: number, formantsHz: number[], sampleRate: numb
   return wavetable.map(sample => (PEAK_AMPLITUDE * sample) / peak);
 }
 
-function convertMidiToHz(midi: number): number {
+export function convertMidiToHz(midi: number): number {
   return 440 * 2 ** ((midi - 69) / 12);
 }
 

@@ -1,0 +1,23 @@
+cmake_minimum_required(VERSION 3.22)
+project(TunefinchHost LANGUAGES CXX)
+
+set(root_directory ${CMAKE_CURRENT_SOURCE_DIR}/../..)
+# GCC does not inline an exported function of a shared library.
+set(CMAKE_CXX_VISIBILITY_PRESET hidden)
+add_subdirectory(${root_directory}/modules/audio-engine/cpp engine)
+
+add_library(engine_addon MODULE binding/Addon.cpp binding/JsConversions.cpp)
+set_target_properties(engine_addon PROPERTIES PREFIX "" SUFFIX ".node")
+target_link_libraries(engine_addon PRIVATE tunefinch_engine)
+target_include_directories(engine_addon SYSTEM PRIVATE
+  ${root_directory}/node_modules/node-addon-api
+  ${root_directory}/node_modules/node-api-headers/include)
+# Without the second definition, an exception other than Napi::Error aborts Node.
+target_compile_definitions(engine_addon PRIVATE
+  NAPI_CPP_EXCEPTIONS NODE_ADDON_API_CPP_EXCEPTIONS_ALL)
+# The linker may keep the binding's copy of an inline function, so it is optimized too.
+target_compile_options(engine_addon PRIVATE -O2 -Wall -Wextra)
+if(APPLE)
+  # Node supplies the Node-API symbols when it loads the addon.
+  target_link_options(engine_addon PRIVATE LINKER:-undefined,dynamic_lookup)
+endif()

@@ -1,0 +1,30 @@
+import { createRequire } from 'node:module';
+import path from 'node:path';
+
+import type { DspEngine } from '../../src/native/audio-module';
+
+export interface Addon {
+  dspEngine: DspEngine;
+  /** Does the audio thread's job: returns the player's next frames as interleaved stereo. */
+  renderPlayerFrames(frameCount: number): Float32Array;
+}
+
+/** The exports of binding/Addon.cpp. */
+interface NativeAddon {
+  dspEngine: DspEngine;
+  fillPlayerFrames(interleavedStereo: Float32Array): void;
+}
+
+/** Loads the output of `npm run build:engine`. As on a phone, a process has one engine. */
+export function loadAddon(buildDirectory = path.join(__dirname, '../../build')): Addon {
+  const addonPath = path.join(buildDirectory, 'host/engine_addon.node');
+  const { dspEngine, fillPlayerFrames }: NativeAddon = createRequire(__filename)(addonPath);
+  return {
+    dspEngine,
+    renderPlayerFrames(frameCount) {
+      const interleavedStereo = new Float32Array(2 * frameCount);
+      fillPlayerFrames(interleavedStereo);
+      return interleavedStereo;
+    },
+  };
+}

@@ -1,0 +1,62 @@
+#pragma once
+
+#include <napi.h>
+
+#include <exception>
+
+#include "JsConversions.hpp"
+#include "tasks/Completion.hpp"
+
+namespace tunefinch::addon {
+
+/**
+ * Carries one engine call's progress and result from a worker thread to JavaScript, in order. It
+ * keeps the process alive until its completion is called. Copies refer to the same call.
+ */
+template <typename Result>
+class AsyncCall {
+ public:
+  explicit AsyncCall(Napi::Env env, Napi::Function onProgress = {})
+      : deferred_(env),
+        jsQueue_(Napi::ThreadSafeFunction::New(env, onProgress, "DspEngine", /*maxQueueSize=*/0,
+                                               /*initialThreadCount=*/1)) {}
+
+  [[nodiscard]] Napi::Promise getPromise() const { return deferred_.Promise(); }
+
+  [[nodiscard]] auto createProgressCallback() const {
+    return [jsQueue = jsQueue_](auto... values) {
+      jsQueue.NonBlockingCall([values...](Napi::Env env, Napi::Function onProgress) {
+        onProgress.Call({convertToJs(env, values)...});
+      });
+    };
+  }
+
+  [[nodiscard]] Completion<Result> createCompletion() const {
+    return {.resolve = [*this](const Result& result) { resolvePromise(result); },
+            .reject = [*this](const std::exception_ptr& error) { rejectPromise(error); }};
+  }
+
+ private:
+  void resolvePromise(const Result& result) const {
+    jsQueue_.NonBlockingCall([deferred = deferred_, result](Napi::Env env, Napi::Function) {
+      deferred.Resolve(convertToJs(env, result));
+    });
+    jsQueue_.Release();
+  }
+
+  void rejectPromise(const std::exception_ptr& error) const {
+    jsQueue_.NonBlockingCall([deferred = deferred_, error](Napi::Env env, Napi::Function) {
+      try {
+        std::rethrow_exception(error);
+      } catch (const std::exception& exception) {
+        deferred.Reject(Napi::Error::New(env, exception.what()).Value());
+      }
+    });
+    jsQueue_.Release();
+  }
+
+  Napi::Promise::Deferred deferred_;
+  Napi::ThreadSafeFunction jsQueue_;
+};
+
+}  // namespace tunefinch::addon

@@ -1,0 +1,57 @@
+import path from 'node:path';
+
+import { createDefaultSettings } from '../../src/audio/default-settings';
+import { createEngineParams } from '../../src/audio/engine-params';
+import type { Settings } from '../../src/audio/settings';
+import type { AnalysisResult, DspEngine, EngineParams, Take } from '../../src/native/audio-module';
+
+export interface AnalyzedTake {
+  take: Take;
+  analysis: AnalysisResult;
+}
+
+/** The CLI and the benchmark run one task at a time and never cancel it. */
+const TASK_ID = 0;
+
+function ignoreProgress(): void {}
+
+/** Writes the pitch frames file into `tempDirectory`. */
+export async function analyzeTake(
+  engine: DspEngine,
+  wavPath: string,
+  tempDirectory: string,
+): Promise<AnalyzedTake> {
+  const pitchFramesPath = path.join(tempDirectory, 'pitch-frames.bin');
+  const analysis = await engine.analyze(TASK_ID, wavPath, pitchFramesPath, ignoreProgress);
+  return { take: { wavPath, pitchFramesPath, hasFixedDuration: false }, analysis };
+}
+
+/** Leaves the input gain at 0 dB, so that input and output levels can be compared. */
+export function createTakeParams({ analysis }: AnalyzedTake, settings: Settings): EngineParams {
+  return createEngineParams(settings, {
+    inputGainDb: 0,
+    tuningOffsetCents: analysis.tuningOffsetCents,
+  });
+}
+
+export function renderTake(
+  engine: DspEngine,
+  analyzedTake: AnalyzedTake,
+  settings: Settings,
+  outputPath: string,
+): Promise<void> {
+  const params = createTakeParams(analyzedTake, settings);
+  return engine.render(TASK_ID, analyzedTake.take, params, outputPath, ignoreProgress);
+}
+
+/** Fractional MIDI pitch at A440 per 10 ms frame; 0 where the frame is unvoiced. */
+export async function readSungMidi(
+  engine: DspEngine,
+  analyzedTake: AnalyzedTake,
+): Promise<number[]> {
+  const params = createTakeParams(analyzedTake, createDefaultSettings(analyzedTake.analysis));
+  await engine.openPlayer(analyzedTake.take, params);
+  const { sungMidi } = await engine.getPitchCurve({ startSec: 0, endSec: Infinity });
+  engine.closePlayer();
+  return sungMidi;
+}
