@@ -1,0 +1,40 @@
+import { join } from 'node:path';
+
+import tailwindcss from 'tailwindcss';
+import { defineConfig } from 'vite';
+
+import { PREVIEW_DIRECTORY } from './server/preview-directory';
+import { createHostPlugin } from './server/host-plugin';
+import { workletsPlugin } from './server/worklets-plugin';
+
+// Libraries ship their web builds as .web.js files.
+const extensions = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
+const jsx = { runtime: 'automatic', importSource: 'nativewind' } as const;
+// React Native libraries publish JSX in .js files.
+const moduleTypes = { '.js': 'jsx' } as const;
+
+export default defineConfig({
+  cacheDir: join(PREVIEW_DIRECTORY, 'vite-cache'),
+  plugins: [
+    workletsPlugin,
+    createHostPlugin(process.env.PREVIEW_DATA_DIRECTORY ?? join(PREVIEW_DIRECTORY, 'data')),
+  ],
+  define: { __DEV__: process.env.NODE_ENV !== 'production', global: 'globalThis' },
+  resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
+  oxc: { jsx },
+  css: { postcss: { plugins: [tailwindcss()] } },
+  optimizeDeps: {
+    include: ['nativewind/jsx-dev-runtime', 'nativewind/jsx-runtime'],
+    rolldownOptions: { resolve: { extensions }, moduleTypes, plugins: [workletsPlugin] },
+  },
+  server: { host: '127.0.0.1', cors: false },
+  build: {
+    outDir: join(PREVIEW_DIRECTORY, 'bundle'),
+    emptyOutDir: true,
+    assetsInlineLimit: 0,
+    // The bundle is only ever loaded over loopback.
+    chunkSizeWarningLimit: Infinity,
+    reportCompressedSize: false,
+    rolldownOptions: { moduleTypes, checks: { moduleLevelDirective: false } },
+  },
+});
