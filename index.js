@@ -1,10 +1,11 @@
-/**
- * @format
- */
-
 import { AppRegistry } from 'react-native';
 
-import App from './App';
+import { App } from './App';
 import { name as appName } from './app.json';
+import { device } from './src/native/adapters/device';
 
-AppRegistry.registerComponent(appName, () => App);
+function PhoneApp() {
+  return <App device={device} />;
+}
+
+AppRegistry.registerComponent(appName, () => PhoneApp);

@@ -1,0 +1,7 @@
+import { trigger } from 'react-native-haptic-feedback';
+
+import type { Haptics } from '../haptics';
+
+export const haptics: Haptics = {
+  playTick: () => trigger('selection'),
+};
