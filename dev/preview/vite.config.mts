@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import tailwindcss from 'tailwindcss';
 import { defineConfig } from 'vite';
 
-import { PREVIEW_DIRECTORY } from './server/preview-directory';
+import { BUNDLE_DIRECTORY, getDataDirectory, PREVIEW_DIRECTORY } from './server/preview-directory';
 import { createHostPlugin } from './server/host-plugin';
 import { workletsPlugin } from './server/worklets-plugin';
 
@@ -15,10 +15,7 @@ const moduleTypes = { '.js': 'jsx' } as const;
 
 export default defineConfig({
   cacheDir: join(PREVIEW_DIRECTORY, 'vite-cache'),
-  plugins: [
-    workletsPlugin,
-    createHostPlugin(process.env.PREVIEW_DATA_DIRECTORY ?? join(PREVIEW_DIRECTORY, 'data')),
-  ],
+  plugins: [workletsPlugin, createHostPlugin(getDataDirectory(PREVIEW_DIRECTORY))],
   define: { __DEV__: process.env.NODE_ENV !== 'production', global: 'globalThis' },
   resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
   oxc: { jsx },
@@ -29,7 +26,7 @@ export default defineConfig({
   },
   server: { host: '127.0.0.1', cors: false },
   build: {
-    outDir: join(PREVIEW_DIRECTORY, 'bundle'),
+    outDir: BUNDLE_DIRECTORY,
     emptyOutDir: true,
     assetsInlineLimit: 0,
     // The bundle is only ever loaded over loopback.

@@ -4,12 +4,17 @@ import {
   Input,
   type InputAudioTrack,
   type InputVideoTrack,
+  Logging,
+  LogLevel,
   type Source,
 } from 'mediabunny';
 
 import { AppError, getErrorCode } from '../../../src/native/errors';
 import { readFileRange } from '../transport/files';
 import { host } from '../transport/host';
+
+// It warns of unsupported codecs, which the app reports to the user itself.
+Logging.level = LogLevel.Errors;
 
 export function createFileSource(path: string): Source {
   return new CustomSource({
@@ -56,6 +61,9 @@ export async function getVideoTrack(input: Input): Promise<InputVideoTrack> {
 }
 
 export async function getDurationSec(input: Input): Promise<number> {
-  // A fragmented mp4 file, as MediaRecorder writes it, declares a duration of 0.
+  // The header of a video from MediaRecorder declares only the duration of its first fragment.
+  if (await input.getPrimaryVideoTrack()) {
+    return input.computeDuration();
+  }
   return (await input.getDurationFromMetadata()) || input.computeDuration();
 }
