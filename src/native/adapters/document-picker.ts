@@ -6,6 +6,7 @@ import {
   saveDocuments,
   types,
 } from '@react-native-documents/picker';
+import { Mutex } from 'async-mutex';
 
 import type { DocumentPicker } from '../document-picker';
 import { AppError, type ErrorCode } from '../errors';
@@ -15,6 +16,9 @@ import { getFilePath, getFileUri } from './file-uri';
 /** Fixed, so that the user's file name never becomes part of a path. */
 const LOCAL_COPY_NAME = 'picked';
 const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
+
+/** A cancelled import's copy still runs, and its cleanup must not delete the next one. */
+const copyMutex = new Mutex();
 
 /** Resolves with undefined if the user dismisses the dialog. */
 async function awaitDialog<Result>(dialog: Promise<Result[]>): Promise<Result | undefined> {
@@ -46,6 +50,21 @@ async function deleteLocalCopyDirectories(): Promise<void> {
   }
 }
 
+async function copyDocument(uri: string, destinationPath: string): Promise<void> {
+  try {
+    const [copy] = await keepLocalCopy({
+      files: [{ uri, fileName: LOCAL_COPY_NAME }],
+      destination: 'cachesDirectory',
+    });
+    if (copy.status === 'error') {
+      throw new AppError(getCopyErrorCode(copy.copyError), copy.copyError);
+    }
+    await fileStore.movePath(getFilePath(copy.localUri), destinationPath);
+  } finally {
+    await deleteLocalCopyDirectories();
+  }
+}
+
 export const documentPicker: DocumentPicker = {
   async pickFile(kind) {
     // iOS's `keepLocalCopy` moves the picked file, which in "open" mode is the user's original.
@@ -53,20 +72,8 @@ export const documentPicker: DocumentPicker = {
     return file && { uri: file.uri, fileName: file.name ?? '', sizeBytes: file.size ?? 0 };
   },
 
-  async copyPickedFile({ uri }, destinationPath) {
-    try {
-      const [copy] = await keepLocalCopy({
-        files: [{ uri, fileName: LOCAL_COPY_NAME }],
-        destination: 'cachesDirectory',
-      });
-      if (copy.status === 'error') {
-        throw new AppError(getCopyErrorCode(copy.copyError), copy.copyError);
-      }
-      await fileStore.movePath(getFilePath(copy.localUri), destinationPath);
-    } finally {
-      await deleteLocalCopyDirectories();
-    }
-  },
+  copyPickedFile: ({ uri }, destinationPath) =>
+    copyMutex.runExclusive(() => copyDocument(uri, destinationPath)),
 
   async saveFile({ path, fileName, mimeType }) {
     // Without `copy`, iOS moves the file.

@@ -74,6 +74,18 @@ describe('copyPickedFile', () => {
     await expect(copy).rejects.toThrow(expectedCode);
   });
 
+  test('starts a copy only after the cleanup of the previous one', async () => {
+    keepLocalCopy.mockResolvedValue([{ status: 'success', localUri: 'file:///a/picked' }]);
+
+    await Promise.all([
+      documentPicker.copyPickedFile(PICKED_FILE, '/first/source'),
+      documentPicker.copyPickedFile(PICKED_FILE, '/second/source'),
+    ]);
+
+    const [firstCleanupOrder] = fs.unlink.mock.invocationCallOrder;
+    expect(keepLocalCopy.mock.invocationCallOrder[1]).toBeGreaterThan(firstCleanupOrder);
+  });
+
   test('deletes only the directory of a failed copy', async () => {
     keepLocalCopy.mockResolvedValue([{ status: 'error', copyError: 'ENOSPC' }]);
 
