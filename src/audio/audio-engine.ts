@@ -8,6 +8,7 @@ import type {
   PlayerState,
   TimeRange,
 } from '../native/audio-module';
+import type { MediaKind } from '../native/document-picker';
 
 export interface TaskOptions<Progress = number> {
   /** Aborting makes the task reject with `cancelled`. */
@@ -29,6 +30,27 @@ export interface RenderTarget {
   format: ExportFormat;
   params: EngineParams;
   outputPath: string;
+}
+
+export interface SourceInfo {
+  kind: MediaKind;
+  durationSec: number;
+  /** Display width over height of a video. */
+  aspectRatio?: number;
+}
+
+export interface SourcePaths {
+  /** Its extension must match its content. */
+  sourcePath: string;
+  /** Holds the WAV of a source that needs decoding. It is created again if it was deleted. */
+  decodedDirectory: string;
+}
+
+export interface ProjectPaths extends SourcePaths {
+  pitchFramesPath: string;
+  kind: MediaKind;
+  /** The processing rate, which analysis determines. */
+  sampleRate: number;
 }
 
 /** Plays the open project. */
@@ -54,6 +76,10 @@ export interface AudioPlayer {
 
 /** Sequences DspEngine and MediaPlatform. A task that rejects leaves no partial file. */
 export interface AudioEngine extends AudioPlayer {
+  /** Decodes nothing and accepts any duration. Rejects with `no-audio` or `unsupported-format`. */
+  inspectSource(sourcePath: string): Promise<SourceInfo>;
+  /** Like `inspectSource`, but rejects with `too-long`, and then proves that the audio decodes. */
+  validateImport(paths: SourcePaths, options?: TaskOptions): Promise<SourceInfo>;
   analyze(projectId: string, options?: TaskOptions<AnalysisProgress>): Promise<AnalysisResult>;
   /** Resolves with the output path. */
   render(projectId: string, target: RenderTarget, options?: TaskOptions): Promise<string>;

@@ -1,6 +1,6 @@
+import type { AnalysisResult } from '../native/audio-module';
 import { MIN_RELIABLE_CONFIDENCE } from './limits';
 import { settingsSchema, type Settings } from './settings';
-import type { AnalysisResult } from '../native/audio-module';
 
 export function createDefaultSettings(analysis: AnalysisResult): Settings {
   return settingsSchema.parse({

@@ -1,6 +1,6 @@
+import type { EngineParams } from '../native/audio-module';
 import { getScalePitchClasses } from './scales';
 import { STANDARD_PITCH_HZ, type Settings, type TuneSettings } from './settings';
-import type { EngineParams } from '../native/audio-module';
 
 const CENTS_PER_OCTAVE = 1200;
 

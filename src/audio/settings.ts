@@ -40,7 +40,7 @@ export const mixSettingsSchema = z.object({
   limiterCeilingDb: defineRange(-3, 0, -1),
 });
 
-const noteEditSchema = z.discriminatedUnion('override', [
+export const noteEditSchema = z.discriminatedUnion('override', [
   z.object({ override: z.literal('bypass') }),
   z.object({ override: z.literal('force'), forcedMidi: z.int().min(0).max(127) }),
 ]);
