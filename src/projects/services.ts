@@ -1,6 +1,5 @@
 import type { StoreApi } from 'zustand';
 
-import type { Project } from './project';
 import type {
   AnalysisProgress,
   AudioPlayer,
@@ -13,6 +12,7 @@ import type { MediaKind, PickedFile } from '../native/document-picker';
 import type { ErrorCode } from '../native/errors';
 import type { LibraryVideo } from '../native/photo-library';
 import type { DeliveryOutcome } from '../native/share-sheet';
+import type { Project } from './project';
 
 /** Screens read it with zustand's `useStore`. */
 export type ReadonlyStore<State> = Pick<

@@ -1,0 +1,33 @@
+import sanitizeFilename from 'sanitize-filename';
+
+import type { ExportFormat } from '../../audio/audio-engine';
+
+/** At four UTF-8 bytes each, this leaves room for the suffix in a file name of 255 bytes. */
+const MAX_STEM_CODE_POINTS = 56;
+
+/** For a project name that has no character which a file name may contain. */
+const FALLBACK_STEM = 'Tunefinch';
+
+/** Without it, saving to Files would offer to replace the imported original. */
+const STEM_SUFFIX = ' (tuned)';
+
+/** These can make a file name display with a false extension. Right-to-left script needs none. */
+const BIDI_CONTROLS = /[\u202a-\u202e\u2066-\u2069]/g;
+
+/** It has no UTF-8 form, so `encodeURI` throws on it. */
+const LONE_SURROGATE = /^[\ud800-\udfff]$/;
+
+/** A leading dot would hide the file. */
+const LEADING_DOTS_AND_SPACES = /^[. ]+/;
+
+export function createExportFileName(projectName: string, format: ExportFormat): string {
+  const safeName = sanitizeFilename(projectName.replace(BIDI_CONTROLS, ''), { replacement: ' ' })
+    .replace(/\s+/g, ' ')
+    .replace(LEADING_DOTS_AND_SPACES, '');
+  const stem = Array.from(safeName)
+    .filter(codePoint => !LONE_SURROGATE.test(codePoint))
+    .slice(0, MAX_STEM_CODE_POINTS)
+    .join('')
+    .trim();
+  return `${stem || FALLBACK_STEM}${STEM_SUFFIX}.${format}`;
+}
