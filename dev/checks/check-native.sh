@@ -1,0 +1,13 @@
+#!/bin/sh
+# Checks the phone-only code as far as is possible without Xcode and the Android SDK.
+set -eux
+
+npm run generate:nitro
+node node_modules/react-native/scripts/generate-codegen-artifacts.js \
+  --path . --targetPlatform all --outputPath build/codegen
+tsx dev/checks/check-linking.ts
+tsx dev/checks/check-ios.ts
+sh dev/checks/check-nitro-binding.sh
+sh dev/checks/check-kotlin.sh
+sh dev/checks/test-kotlin.sh
+sh dev/checks/check-bundles.sh
