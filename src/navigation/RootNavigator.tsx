@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { StatusBar } from 'react-native';
 
+import { EditorScreen } from '../screens/editor/EditorScreen';
 import { ProjectsScreen } from '../screens/projects/ProjectsScreen';
 import { usePalette, useThemeName } from '../theme/ThemeProvider';
 import type { RootRoutes } from './routes';
@@ -19,6 +20,8 @@ export function RootNavigator(): ReactElement {
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Projects" component={ProjectsScreen} />
+        {/* The iOS back swipe would take over drags on the sliders and the waveform. */}
+        <Stack.Screen name="Editor" component={EditorScreen} options={{ gestureEnabled: false }} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,0 +1,26 @@
+export const editor = {
+  opening: 'Opening your take…',
+  analyzeAgain: 'Analyze again',
+  undo: 'Undo',
+  redo: 'Redo',
+  export: 'Export',
+  saveStatuses: { saved: 'Saved', saving: 'Saving…', failed: 'Not saved' },
+  saveFailed: {
+    title: "Your changes aren't saved yet.",
+    message: "They're still here. Free up some space.",
+  },
+  tabs: { Tune: 'Tune', Mix: 'Mix' },
+  formatNoteLabel: (noteNumber: number): string => `Note ${noteNumber}`,
+  overrides: { auto: 'Auto', bypass: 'Bypass', force: 'Force' },
+  transport: {
+    play: 'Play',
+    pause: 'Pause',
+    loop: 'Loop',
+    loopEdges: { startSec: 'Loop start', endSec: 'Loop end' },
+    position: 'Position',
+    formatPosition: (position: string, duration: string): string => `${position} of ${duration}`,
+    formatTotalTime: (duration: string): string => `/\u00A0${duration}`,
+    source: 'Listen to',
+    sources: { original: 'Original', tuned: 'Tuned' },
+  },
+};

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Button } from '../../components/Button';
+import { ErrorNotice } from '../../components/ErrorNotice';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { Spinner } from '../../components/Spinner';
+import { useProjectServices } from '../../context/app-context';
+import { strings } from '../../i18n';
+import type { ErrorCode } from '../../native/errors';
+import type { RootScreenProps } from '../../navigation/routes';
+import { OpenProjectContext } from './editor-context';
+import { EditorNavigator } from './EditorNavigator';
+import { useProjectLoader } from './hooks/useProjectLoader';
+
+/** Opening the project again would fail in the same way. */
+const PERMANENT_ERROR_CODES: ErrorCode[] = ['corrupt-analysis', 'file-missing', 'newer-format'];
+
+export function EditorScreen({ navigation, route }: RootScreenProps<'Editor'>): ReactElement {
+  const { projectId } = route.params;
+  const { analyzer, library } = useProjectServices();
+  const { state, retry } = useProjectLoader(projectId);
+  const name = useStore(
+    library.store,
+    ({ projects }) => projects.find(project => project.id === projectId)?.name ?? '',
+  );
+
+  function analyzeProject(): void {
+    analyzer.startAnalysis(projectId);
+    navigation.replace('Analysis', { projectId });
+  }
+
+  if (state.status === 'open') {
+    return (
+      <OpenProjectContext value={state.project}>
+        <EditorNavigator />
+      </OpenProjectContext>
+    );
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title={name} onBack={navigation.goBack} />
+      {state.status === 'loading' ? (
+        <Spinner label={strings.editor.opening} />
+      ) : (
+        <ScrollView contentContainerClassName="grow justify-center px-6 pb-16">
+          <ErrorNotice errorCode={state.errorCode}>
+            {state.errorCode === 'corrupt-analysis' && (
+              <Button label={strings.editor.analyzeAgain} onPress={analyzeProject} />
+            )}
+            {!PERMANENT_ERROR_CODES.includes(state.errorCode) && (
+              <Button label={strings.common.tryAgain} onPress={retry} />
+            )}
+            <Button
+              label={strings.common.backToProjects}
+              variant="secondary"
+              onPress={navigation.goBack}
+            />
+          </ErrorNotice>
+        </ScrollView>
+      )}
+    </Screen>
+  );
+}
