@@ -11,7 +11,7 @@ mkdir -p build/bundles
 for platform in android ios; do
   bundle=build/bundles/$platform
   react-native bundle --platform $platform --entry-file index.js --dev false --minify false \
-    --bundle-output $bundle.js --sourcemap-output $bundle.map --sourcemap-sources-root "$PWD"
+    --bundle-output $bundle.js --sourcemap-output $bundle.map
   tsx dev/checks/check-bundle-sources.ts $bundle.map
   $hermesc -O -w -emit-binary -out $bundle.hbc $bundle.js
 done
