@@ -12,7 +12,21 @@ export const editor = {
   tabs: { Tune: 'Tune', Mix: 'Mix' },
   formatNoteLabel: (noteNumber: number): string => `Note ${noteNumber}`,
   overrides: { auto: 'Auto', bypass: 'Bypass', force: 'Force' },
+  monitor: {
+    dial: 'Pitch dial',
+    noNote: 'No note',
+    noValue: '–',
+    sung: 'Sung',
+    tuned: 'Tuned',
+    editNotes: 'Edit notes',
+    meters: {
+      compressorReductionDb: 'Compression',
+      limiterReductionDb: 'Limiting',
+      outputPeakDb: 'Output',
+    },
+  },
   transport: {
+    dismiss: 'Dismiss',
     play: 'Play',
     pause: 'Pause',
     loop: 'Loop',

@@ -1,17 +1,15 @@
-import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Divider } from '../../../components/Card';
-import { IconButton } from '../../../components/IconButton';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Text } from '../../../components/Text';
 import { strings } from '../../../i18n';
 import { formatDuration } from '../../../i18n/format';
 import type { PlaybackSource } from '../../../native/audio-module';
-import { Banner } from '../components/Banner';
 import { usePlayback, usePlaybackState, useSession } from '../editor-context';
+import { PlaybackError } from './PlaybackError';
 import { Scrubber } from './Scrubber';
 import { LoopButton, PlayButton } from './TransportButtons';
 
@@ -21,19 +19,14 @@ const MIN_BOTTOM_PADDING = 4;
 /** The card at the bottom of the screen. `children` follow its controls, above the bottom inset. */
 export function Transport({ children }: PropsWithChildren): ReactElement {
   const { bottom } = useSafeAreaInsets();
-  const { setSource, dismissError } = usePlayback();
+  const { setSource } = usePlayback();
   const source = usePlaybackState(state => state.source);
-  const errorCode = usePlaybackState(state => state.errorCode);
   const text = strings.editor.transport;
 
   return (
     <View className="bg-card" style={{ paddingBottom: Math.max(bottom, MIN_BOTTOM_PADDING) }}>
       <Divider />
-      {errorCode && (
-        <Banner tone="error" className="mx-4 mt-2" {...strings.errors[errorCode]}>
-          <IconButton icon={X} label={strings.common.close} size={18} onPress={dismissError} />
-        </Banner>
-      )}
+      <PlaybackError className="mx-4 mt-2" />
       <View className="py-0.5">
         <Scrubber />
       </View>

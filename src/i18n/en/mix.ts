@@ -1,0 +1,17 @@
+export const mix = {
+  presets: { dry: 'Dry', studio: 'Studio', upfront: 'Upfront', concertHall: 'Concert hall' },
+  compressor: 'Compressor',
+  ratio: 'Ratio',
+  formatRatio: (ratio: number): string => `${ratio}:1`,
+  reverb: 'Reverb',
+  reverbType: 'Reverb type',
+  reverbTypes: { plate: 'Plate', hall: 'Hall' },
+  effectMix: 'Mix',
+  off: 'Off',
+  turnOn: 'Turn on',
+  turnOff: 'Turn off',
+  formatEffectAction: (action: string, effect: string): string => `${action} ${effect}`,
+  limiter: 'Limiter',
+  alwaysOn: 'Always on',
+  ceilingHint: 'Stops clipping',
+};
