@@ -33,4 +33,8 @@ const device: Device = {
 window.addEventListener('open-photos', openPhotos);
 window.addEventListener('open-settings', permissions.openSettings);
 
+// Lets the browser's console and the end-to-end tests inspect, delay or fail a device call.
+Object.assign(window, { device });
+window.dispatchEvent(new Event('device-created'));
+
 createRoot(document.getElementById('root')!).render(<App device={device} />);

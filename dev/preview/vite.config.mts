@@ -3,8 +3,8 @@ import { join } from 'node:path';
 import tailwindcss from 'tailwindcss';
 import { defineConfig } from 'vite';
 
-import { BUNDLE_DIRECTORY, getDataDirectory, PREVIEW_DIRECTORY } from './server/preview-directory';
 import { createHostPlugin } from './server/host-plugin';
+import { BUNDLE_DIRECTORY, getDataDirectory, PREVIEW_DIRECTORY } from './server/preview-directory';
 import { workletsPlugin } from './server/worklets-plugin';
 
 // Libraries ship their web builds as .web.js files.

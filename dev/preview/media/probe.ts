@@ -1,7 +1,7 @@
-import { CanvasSink, EncodedPacketSink, type InputAudioTrack } from 'mediabunny';
+import { EncodedPacketSink, type InputAudioTrack } from 'mediabunny';
 
 import type { AudioTrackInfo, MediaInfo } from '../../../src/native/audio-module';
-import { createFileSource, getAudioTrack, getDurationSec, getVideoTrack, readInput } from './input';
+import { createFileSource, getAudioTrack, getDurationSec, readInput } from './input';
 
 async function describeAudioTrack(track: InputAudioTrack): Promise<AudioTrackInfo> {
   return {
@@ -41,22 +41,5 @@ export function measureAudioDuration(
       }
     }
     return durationSec;
-  });
-}
-
-/** An upright JPEG of the frame near `timeSec`, at most `maxSizePx` on each side. */
-export function renderThumbnail(
-  videoPath: string,
-  timeSec: number,
-  maxSizePx: number,
-): Promise<Blob> {
-  return readInput(createFileSource(videoPath), async input => {
-    const track = await getVideoTrack(input);
-    const frameTimeSec = Math.max(timeSec, await track.getFirstTimestamp());
-    const { canvas: frame } = (await new CanvasSink(track).getCanvas(frameTimeSec))!;
-    const scale = Math.min(1, maxSizePx / Math.max(frame.width, frame.height));
-    const thumbnail = new OffscreenCanvas(scale * frame.width, scale * frame.height);
-    thumbnail.getContext('2d')!.drawImage(frame, 0, 0, thumbnail.width, thumbnail.height);
-    return thumbnail.convertToBlob({ type: 'image/jpeg' });
   });
 }

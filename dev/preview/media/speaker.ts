@@ -22,16 +22,19 @@ export async function startOutput(sampleRate: number, onInterrupted: () => void)
   }, controller.signal);
 
   await context.audioWorklet.addModule(processorUrl);
-  if (!controller.signal.aborted) {
-    const node = new AudioWorkletNode(context, PROCESSOR_NAME, { outputChannelCount: [2] });
-    worker.postMessage('connect', [node.port]);
-    node.connect(context.destination);
+  // Closing the context any earlier would make `addModule` reject.
+  if (controller.signal.aborted) {
+    return context.close();
   }
+  controller.signal.addEventListener('abort', () => context.close());
+
+  const node = new AudioWorkletNode(context, PROCESSOR_NAME, { outputChannelCount: [2] });
+  worker.postMessage('connect', [node.port]);
+  node.connect(context.destination);
 }
 
 export function stopOutput(): void {
   output?.controller.abort();
-  output?.context.close();
   output = undefined;
 }
 

@@ -1,5 +1,6 @@
 import type { LibraryVideo, PhotoLibrary } from '../../../src/native/photo-library';
-import { probeMedia, renderThumbnail } from '../media/probe';
+import { probeMedia } from '../media/probe';
+import { renderThumbnail } from '../media/thumbnail';
 import type { LibraryFile } from '../server/storage-functions';
 import { PhotosSheet } from '../sheets/PhotosSheet';
 import { showOtherApp } from '../sheets/show-sheet';
