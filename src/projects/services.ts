@@ -118,6 +118,8 @@ export interface ExportRequest {
 export interface ProjectSession {
   project: Project;
   analysis: AnalysisResult;
+  /** Both stored copies of the settings were damaged, so the session starts from the defaults. */
+  hasLostSettings: boolean;
   /** For the video view. */
   sourceUri: string;
   player: AudioPlayer;

@@ -21,13 +21,13 @@ const LONE_SURROGATE = /^[\ud800-\udfff]$/;
 const LEADING_DOTS_AND_SPACES = /^[. ]+/;
 
 export function createExportFileName(projectName: string, format: ExportFormat): string {
-  const safeName = sanitizeFilename(projectName.replace(BIDI_CONTROLS, ''), { replacement: ' ' })
-    .replace(/\s+/g, ' ')
-    .replace(LEADING_DOTS_AND_SPACES, '');
-  const stem = Array.from(safeName)
+  const shortName = Array.from(projectName.replace(BIDI_CONTROLS, ''))
     .filter(codePoint => !LONE_SURROGATE.test(codePoint))
     .slice(0, MAX_STEM_CODE_POINTS)
-    .join('')
+    .join('');
+  const stem = sanitizeFilename(shortName, { replacement: ' ' })
+    .replace(/\s+/g, ' ')
+    .replace(LEADING_DOTS_AND_SPACES, '')
     .trim();
   return `${stem || FALLBACK_STEM}${STEM_SUFFIX}.${format}`;
 }

@@ -10,6 +10,7 @@ export interface LoadedProject {
   project: Project;
   analysis: AnalysisResult;
   settings: Settings;
+  hasLostSettings: boolean;
   calibration: TakeCalibration;
 }
 
@@ -31,6 +32,8 @@ export async function loadProject(
     settings: storedSettings
       ? deserializeSettings(storedSettings, analysis.notes)
       : createDefaultSettings(analysis),
+    hasLostSettings:
+      !storedSettings && (await repository.getDirectory(projectId).settings.hasBeenWritten()),
     calibration: {
       inputGainDb: project.inputGainDb,
       tuningOffsetCents: analysis.tuningOffsetCents,

@@ -15,7 +15,7 @@ import { createSettingsHistory, type HistoryState } from './settings-history';
 /** The player must have the project open. The session is closed by aborting `lifetime`. */
 export function createProjectSession(
   context: ServiceContext,
-  { project, analysis, settings, calibration }: LoadedProject,
+  { project, analysis, settings, hasLostSettings, calibration }: LoadedProject,
   lifetime: AbortController,
 ): ProjectSession {
   const { device, engine, layout, unsavedSettings } = context;
@@ -64,6 +64,7 @@ export function createProjectSession(
     ...createSettingsEditor(history, analysis.notes.length),
     project,
     analysis,
+    hasLostSettings,
     sourceUri: device.fileStore.getFileUri(
       layout.getProjectFilePath(project.id, project.sourcePath),
     ),

@@ -32,6 +32,11 @@ export class MirroredDocument<Content extends object> {
     return (await this.readCopy(this.primaryPath)) ?? this.readCopy(this.backupPath);
   }
 
+  /** True once a first write has reached the backup, whatever has happened to the content since. */
+  hasBeenWritten(): Promise<boolean> {
+    return this.fileStore.hasPath(this.backupPath);
+  }
+
   async write(content: Content): Promise<void> {
     const text = JSON.stringify({ formatVersion: FORMAT_VERSION, ...content });
     // The copy that `read` depends on is overwritten last.
