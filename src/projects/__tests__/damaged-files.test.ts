@@ -1,0 +1,104 @@
+import { createFakeDevice } from '../../../dev/fakes/fake-device';
+import { createFakeVideo } from '../../../dev/fakes/fake-media';
+import { seedProject } from '../../../dev/fakes/seed-project';
+import {
+  analyzeAgain,
+  damageFiles,
+  deleteFiles,
+  getRows,
+  getSettings,
+  launchApp,
+} from './test-app';
+
+let app;
+let device;
+let projectId;
+
+beforeEach(async () => {
+  device = createFakeDevice();
+  projectId = await seedProject(device, {
+    name: 'Chorus',
+    media: createFakeVideo(),
+    edit: session => session.updateMix({ reverbMix: 35 }),
+  });
+  app = await launchApp(device);
+});
+
+test.each(['settings.json', 'settings.backup.json', 'project.json', 'project.backup.json'])(
+  'loses nothing if %s is damaged',
+  async fileName => {
+    damageFiles(device, fileName);
+
+    const session = await app.openSession(projectId);
+
+    expect(getSettings(session).mix.reverbMix).toBe(35);
+  },
+);
+
+test('opens with the defaults, and says so, if both copies of the settings are damaged', async () => {
+  damageFiles(device, '/settings.');
+
+  const session = await app.openSession(projectId);
+
+  expect([getSettings(session).mix.reverbMix, session.hasLostSettings]).toEqual([0, true]);
+});
+
+test('does not report lost settings for a project that was never edited', async () => {
+  const session = await app.openSession(await seedProject(device));
+
+  expect(session.hasLostSettings).toBe(false);
+});
+
+test('does not mistake a failed read of the settings for their loss', async () => {
+  device.faults.failWhen(({ name, target }) => name === 'readText' && target.includes('settings'));
+
+  await expect(app.openSession(projectId)).rejects.toThrow('[io-failed]');
+});
+
+describe.each(['analysis.json', 'pitch-frames.bin', '/project.'])('with %s damaged', text => {
+  beforeEach(() => damageFiles(device, text));
+
+  test('asks for another analysis', async () => {
+    await expect(app.openSession(projectId)).rejects.toThrow('[corrupt-analysis]');
+    expect(getRows(app)).toMatchObject([{ name: 'Chorus', status: 'failed' }]);
+  });
+
+  test('restores the project through that analysis', async () => {
+    await analyzeAgain(app, projectId);
+
+    const session = await app.openSession(projectId);
+
+    expect(session.project).toMatchObject({ name: 'Chorus', durationSec: 12, aspectRatio: 9 / 16 });
+    expect(getSettings(session).mix.reverbMix).toBe(35);
+  });
+});
+
+test('does not follow a stored path out of the project', async () => {
+  const [path] = device.disk.findFiles('project.json');
+  device.disk.writeFile(path, device.disk.readFile(path).replace('source.mp4', '../other.mp4'));
+
+  const session = await app.openSession(projectId);
+
+  expect(session.project.sourcePath).toBe('source.mp4');
+});
+
+test('reports a missing source', async () => {
+  deleteFiles(device, 'source.');
+
+  await expect(app.openSession(projectId)).rejects.toThrow('[file-missing]');
+});
+
+test('decodes the source again if the system emptied the cache', async () => {
+  await device.fileStore.deletePath(device.fileStore.cacheDirectory);
+
+  await app.openSession(projectId);
+
+  expect(device.calls.names).toContain('decodeAudio');
+});
+
+test('opens on a retry if the decoded audio is damaged', async () => {
+  damageFiles(device, '/decoded/');
+  await expect(app.openSession(projectId)).rejects.toThrow();
+
+  await expect(app.openSession(projectId)).resolves.toMatchObject({ project: { id: projectId } });
+});

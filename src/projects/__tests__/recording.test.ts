@@ -1,0 +1,162 @@
+import { createFakeDevice } from '../../../dev/fakes/fake-device';
+import { createFakeAudio, createFakeVideo, encodeFakeMedia } from '../../../dev/fakes/fake-media';
+import { waitForJob } from '../../../dev/fakes/seed-project';
+import { damageFiles, deleteFiles, getRows, launchApp, relaunchApp } from './test-app';
+
+const CAMERA_VIDEO = createFakeVideo({ container: 'mov' });
+
+async function recordTake(media = createFakeAudio({ durationSec: 3 })) {
+  const app = await launchApp();
+  const kind = media.videoTrack ? 'video' : 'audio';
+  const draft = await app.importer.createRecordingDraft(kind, 'Chorus');
+  app.device.disk.writeFile(draft.outputPath, encodeFakeMedia(media));
+  return { app, device: app.device, draft };
+}
+
+test.each([
+  ['ios', 'video', '.mov'],
+  ['android', 'video', '.mp4'],
+  ['android', 'audio', '.wav'],
+])('on %s, records %s into a %s file', async (platform, kind, extension) => {
+  const app = await launchApp(createFakeDevice({ platform }));
+
+  const draft = await app.importer.createRecordingDraft(kind, 'Chorus');
+
+  expect(draft.outputPath.slice(-4)).toBe(extension);
+});
+
+test('saves the take as an analyzed project', async () => {
+  const { app, draft } = await recordTake();
+
+  await waitForJob(app.analyzer, await draft.save());
+
+  expect(getRows(app)).toMatchObject([{ name: 'Chorus', durationSec: 3, status: 'ready' }]);
+});
+
+test('neither rejects nor cuts a take that ran past the limit', async () => {
+  const { app, draft } = await recordTake({ ...CAMERA_VIDEO, durationSec: 240.6 });
+
+  await waitForJob(app.analyzer, await draft.save());
+
+  expect(getRows(app)).toMatchObject([{ durationSec: 240.6, status: 'ready' }]);
+});
+
+test('creates one project for a double tap on Stop', async () => {
+  const { app, draft } = await recordTake();
+
+  await Promise.all([draft.save(), draft.save()]);
+
+  expect(getRows(app)).toHaveLength(1);
+});
+
+test('keeps a take that is discarded while it is being saved', async () => {
+  const { device, draft } = await recordTake();
+
+  const [projectId] = await Promise.all([draft.save(), draft.discard()]);
+
+  expect(device.disk.findFiles(`${projectId}/source.wav`)).toHaveLength(1);
+});
+
+test('saves a take that filled the disk', async () => {
+  const { app, device, draft } = await recordTake();
+  device.disk.setFreeBytes(0);
+
+  await draft.save();
+
+  expect(getRows(app)).toMatchObject([{ name: 'Chorus', durationSec: 3 }]);
+});
+
+test('saves on a second attempt after a failed write', async () => {
+  const { app, device, draft } = await recordTake();
+  device.faults.failWhen(operation => operation.name === 'movePath');
+  await expect(draft.save()).rejects.toThrow('[io-failed]');
+  device.faults.clear();
+
+  await draft.save();
+
+  expect(getRows(app)).toHaveLength(1);
+});
+
+test('keeps a video whose probe is interrupted by backgrounding', async () => {
+  const { device, draft } = await recordTake(CAMERA_VIDEO);
+  device.calls.failNext('probeMedia', 'interrupted');
+
+  await expect(draft.save()).rejects.toThrow('[interrupted]');
+  expect(device.disk.hasPath(draft.outputPath)).toBe(true);
+});
+
+test.each([
+  ['missing', deleteFiles],
+  ['unplayable', damageFiles],
+])('rejects a take whose file is %s, and leaves nothing', async (_description, spoilFiles) => {
+  const { device, draft } = await recordTake(CAMERA_VIDEO);
+  spoilFiles(device, 'source.');
+
+  await expect(draft.save()).rejects.toThrow('[empty-recording]');
+  expect(device.disk.findFiles('/')).toEqual([]);
+});
+
+test('deletes a discarded take', async () => {
+  const { device, draft } = await recordTake();
+
+  await draft.discard();
+
+  expect(device.disk.findFiles('/')).toEqual([]);
+});
+
+test('keeps the screen awake during the take', async () => {
+  const { device } = await recordTake();
+
+  expect(device.mediaPlatform.isKeptAwake).toBe(true);
+});
+
+test.each(['save', 'discard'])('lets the screen sleep after %s', async method => {
+  const { device, draft } = await recordTake();
+
+  await draft[method]();
+
+  expect(device.mediaPlatform.isKeptAwake).toBe(false);
+});
+
+test('does not recover a take that is still being recorded', async () => {
+  const { app } = await recordTake();
+
+  await app.library.loadProjects();
+
+  expect(getRows(app)).toEqual([]);
+});
+
+describe('after a crash', () => {
+  test('recovers the take under its name', async () => {
+    const { app } = await recordTake();
+
+    expect(getRows(await relaunchApp(app))).toMatchObject([{ name: 'Chorus', durationSec: 3 }]);
+  });
+
+  test('recovers a take whose name is lost', async () => {
+    const { app, device } = await recordTake();
+    damageFiles(device, '/project.');
+
+    expect(getRows(await relaunchApp(app))).toMatchObject([
+      { name: 'Recovered take', durationSec: 3 },
+    ]);
+  });
+
+  test('recovers the take at a later launch if the first cannot write', async () => {
+    const { device } = await recordTake();
+    const readOnlyDevice = device.relaunch();
+    readOnlyDevice.faults.failWhen(operation => operation.isWrite);
+    const app = await launchApp(readOnlyDevice);
+
+    expect(getRows(await relaunchApp(app))).toMatchObject([{ name: 'Chorus' }]);
+  });
+
+  test('removes a video that was never finalized', async () => {
+    const { app, device } = await recordTake(CAMERA_VIDEO);
+    damageFiles(device, 'source.');
+
+    await relaunchApp(app);
+
+    expect(device.disk.findFiles('/')).toEqual([]);
+  });
+});
