@@ -3,10 +3,12 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { StatusBar } from 'react-native';
 
+import { AnalysisScreen } from '../screens/analysis/AnalysisScreen';
 import { EditorScreen } from '../screens/editor/EditorScreen';
+import { NewProjectScreen } from '../screens/new-project/NewProjectScreen';
 import { ProjectsScreen } from '../screens/projects/ProjectsScreen';
 import { usePalette, useThemeName } from '../theme/ThemeProvider';
-import type { RootRoutes } from './routes';
+import { SHEET_OPTIONS, type RootRoutes } from './routes';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
 
@@ -20,6 +22,8 @@ export function RootNavigator(): ReactElement {
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Projects" component={ProjectsScreen} />
+        <Stack.Screen name="NewProject" component={NewProjectScreen} options={SHEET_OPTIONS} />
+        <Stack.Screen name="Analysis" component={AnalysisScreen} options={SHEET_OPTIONS} />
         {/* The iOS back swipe would take over drags on the sliders and the waveform. */}
         <Stack.Screen name="Editor" component={EditorScreen} options={{ gestureEnabled: false }} />
       </Stack.Navigator>

@@ -3,6 +3,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+import type { RecordingEnd } from '../native/audio-module';
 import type { MediaKind } from '../native/document-picker';
 
 export type RootRoutes = {
@@ -12,7 +13,7 @@ export type RootRoutes = {
   VideoGrid: undefined;
   Recorder: { kind: MediaKind };
   /** Shows the project's latest analysis job, so start one before navigating here. */
-  Analysis: { projectId: string };
+  Analysis: { projectId: string; recordingEnd?: RecordingEnd };
   Editor: { projectId: string };
   Settings: undefined;
   About: undefined;

@@ -6,6 +6,7 @@ export const common = {
   done: 'Done',
   tryAgain: 'Try again',
   openSettings: 'Open Settings',
+  openSettingsFailed: "Settings didn't open. Open it from your home screen and find Tunefinch.",
   backToProjects: 'Back to Projects',
   lowStorage: {
     title: 'Your phone is almost full',

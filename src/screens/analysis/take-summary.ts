@@ -1,0 +1,49 @@
+import { sumBy } from 'es-toolkit/math';
+
+import type { AnalysisResult, DetectedNote } from '../../native/audio-module';
+
+/** Below the softest singing into a raw phone microphone. */
+const MAX_SILENCE_PEAK_DB = -70;
+
+/** Longer than nearly every spoken syllable stays on one pitch. */
+const MIN_HELD_NOTE_SEC = 0.25;
+
+/** Of the voiced time. */
+const MIN_SINGING_HELD_SHARE = 0.2;
+
+/** Shorter notes are scoops and falls, which a singer does not count as range. */
+const MIN_RANGE_NOTE_SEC = 0.12;
+
+export type TakeContent = 'singing' | 'speech' | 'noise' | 'silence';
+
+interface NoteSummary {
+  lowestMidi: number;
+  highestMidi: number;
+  /** The distance to the nearest semitone, weighted by duration. */
+  averageDriftCents: number;
+}
+
+function getDurationSec({ startSec, endSec }: DetectedNote): number {
+  return endSec - startSec;
+}
+
+export function classifyContent({ notes, truePeakDb }: AnalysisResult): TakeContent {
+  if (notes.length === 0) {
+    return truePeakDb < MAX_SILENCE_PEAK_DB ? 'silence' : 'noise';
+  }
+  const heldNotes = notes.filter(note => getDurationSec(note) >= MIN_HELD_NOTE_SEC);
+  const heldShare = sumBy(heldNotes, getDurationSec) / sumBy(notes, getDurationSec);
+  return heldShare < MIN_SINGING_HELD_SHARE ? 'speech' : 'singing';
+}
+
+/** `notes` must not be empty. */
+export function summarizeNotes(notes: DetectedNote[]): NoteSummary {
+  const longNotes = notes.filter(note => getDurationSec(note) >= MIN_RANGE_NOTE_SEC);
+  const pitches = (longNotes.length > 0 ? longNotes : notes).map(note => note.targetMidi);
+  const totalDrift = sumBy(notes, note => Math.abs(note.deviationCents) * getDurationSec(note));
+  return {
+    lowestMidi: Math.min(...pitches),
+    highestMidi: Math.max(...pitches),
+    averageDriftCents: totalDrift / sumBy(notes, getDurationSec),
+  };
+}

@@ -1,0 +1,62 @@
+import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { listActions, type ProjectAction } from '../project-actions';
+import { ProjectRow, type ProjectRowProps } from './ProjectRow';
+import { SwipeActions } from './SwipeActions';
+
+interface SwipeableProjectRowProps extends ProjectRowProps {
+  /** Only the row that was swiped last may stay open. */
+  isSwiped: boolean;
+  setSwipedId(projectId: string | undefined): void;
+}
+
+function SwipeableRow({
+  isSwiped,
+  setSwipedId,
+  ...rowProps
+}: SwipeableProjectRowProps): ReactElement {
+  const { project, onCommand } = rowProps;
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  const [isRevealed, setIsRevealed] = useState(false);
+
+  useEffect(() => {
+    if (isRevealed && !isSwiped) {
+      swipeableRef.current?.close();
+    }
+  }, [isRevealed, isSwiped]);
+
+  function revealActions(): void {
+    setIsRevealed(true);
+    setSwipedId(project.id);
+  }
+
+  function selectAction(action: ProjectAction): void {
+    setSwipedId(undefined);
+    onCommand(action, project);
+  }
+
+  return (
+    <View className="mx-4 mb-2.5 overflow-hidden rounded-xl bg-card">
+      <Swipeable
+        ref={swipeableRef}
+        overshootRight={false}
+        renderRightActions={() => (
+          <SwipeActions
+            actions={listActions(project)}
+            isRevealed={isRevealed}
+            onSelect={selectAction}
+          />
+        )}
+        onSwipeableOpenStartDrag={revealActions}
+        onSwipeableWillOpen={revealActions}
+        onSwipeableClose={() => setIsRevealed(false)}
+      >
+        <ProjectRow {...rowProps} />
+      </Swipeable>
+    </View>
+  );
+}
+
+export const SwipeableProjectRow = memo(SwipeableRow);
