@@ -27,3 +27,11 @@ test.each([
     expect(await openDocument(device.relaunch()).read()).toEqual({ count: expectedCount });
   },
 );
+
+test('keeps the stored content instead of writing an invalid one', async () => {
+  const document = openDocument(createFakeDevice());
+  await document.write({ count: 1 });
+
+  await expect(document.write({ count: NaN })).rejects.toThrow();
+  expect(await document.read()).toEqual({ count: 1 });
+});

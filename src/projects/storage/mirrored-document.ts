@@ -37,8 +37,9 @@ export class MirroredDocument<Content extends object> {
     return this.fileStore.hasPath(this.backupPath);
   }
 
+  /** Rejects invalid content, which would otherwise replace both copies. */
   async write(content: Content): Promise<void> {
-    const text = JSON.stringify({ formatVersion: FORMAT_VERSION, ...content });
+    const text = JSON.stringify({ formatVersion: FORMAT_VERSION, ...this.schema.parse(content) });
     // The copy that `read` depends on is overwritten last.
     const paths = (await this.readCopy(this.primaryPath))
       ? [this.backupPath, this.primaryPath]
