@@ -13,6 +13,9 @@ const PHRASES = [
 /** Applied in a cycle. The mean is near 0, so that the take has no overall tuning offset. */
 const DETUNES_CENTS = [-30, 22, -14, 34, -24, 12, 28, -36, 16, -20, 14];
 
+/** Applied in a cycle, so that the level swells and falls like a singer's. */
+const GAINS = [0.5, 0.7, 0.95, 0.8, 0.6, 0.5, 0.35, 0.55, 0.7, 0.85, 1, 0.75, 0.45];
+
 const BEAT_SEC = 0.5;
 const BREATH_SEC = 0.4;
 /** The silence that a consonant leaves between two notes. */
@@ -30,6 +33,7 @@ function createOffPitchNote(
     startSec,
     durationSec: intervalSec - NOTE_GAP_SEC,
     detuneCents: DETUNES_CENTS[noteIndex % DETUNES_CENTS.length],
+    gain: GAINS[noteIndex % GAINS.length],
     scoopCents: noteIndex % 3 === 0 ? 90 : 30,
     vibratoCents: intervalSec >= MIN_VIBRATO_NOTE_SEC ? 28 : 8,
   };

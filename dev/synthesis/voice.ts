@@ -8,6 +8,8 @@ export interface SungNote {
   scoopCents?: number;
   /** The vibrato's peak deviation from the center. */
   vibratoCents?: number;
+  /** Linear, at most 1. */
+  gain?: number;
 }
 
 export interface TakeScore {
@@ -93,6 +95,7 @@ function addNote(
   const startFrame = Math.round(note.startSec * sampleRate);
   const output = samples.subarray(startFrame, startFrame + note.durationSec * sampleRate);
   const fadeFrames = FADE_SEC * sampleRate;
+  const gain = note.gain ?? 1;
   let phase = 0;
   let phaseStep = 0;
   for (let frame = 0; frame < output.length; frame++) {
@@ -101,7 +104,8 @@ function addNote(
     }
     const index = Math.floor(phase);
     const sample = wavetable[index] + (phase - index) * (wavetable[index + 1] - wavetable[index]);
-    output[frame] += sample * Math.min(1, Math.min(frame, output.length - frame) / fadeFrames);
+    const fade = Math.min(1, Math.min(frame, output.length - frame) / fadeFrames);
+    output[frame] += gain * fade * sample;
     phase += phaseStep;
     if (phase >= WAVETABLE_LENGTH) {
       phase -= WAVETABLE_LENGTH;
