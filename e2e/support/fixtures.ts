@@ -25,11 +25,14 @@ export const test = base.extend<TestFixtures, { server: PreviewServer }>({
     { scope: 'worker' },
   ],
 
-  phone: async ({ page, server }, provide) => {
-    await rm(server.dataDirectory, { recursive: true, force: true, maxRetries: 3 });
-    await mkdir(server.dataDirectory, { recursive: true });
-    await provide(new Phone(page, server));
-  },
+  phone: [
+    async ({ page, server }, provide) => {
+      await rm(server.dataDirectory, { recursive: true, force: true, maxRetries: 3 });
+      await mkdir(server.dataDirectory, { recursive: true });
+      await provide(new Phone(page, server));
+    },
+    { auto: true },
+  ],
 
   media: ({}, provide, testInfo) => provide(new MediaFactory(testInfo.outputPath())),
 
