@@ -6,7 +6,7 @@ export const editor = {
   export: 'Export',
   saveStatuses: { saved: 'Saved', saving: 'Saving…', failed: 'Not saved' },
   saveFailed: {
-    title: "Your changes aren't saved yet.",
+    title: "Changes aren't saved.",
     message: "They're still here. Free up some space.",
   },
   tabs: { Tune: 'Tune', Mix: 'Mix' },

@@ -10,7 +10,7 @@ export const tune = {
     `Reference pitch is ${referenceHz.toFixed(1)} Hz`,
   keyPrompt: {
     title: 'Check the key',
-    message: 'It was hard to tell. Until you choose, each note goes to the nearest semitone.',
+    message: "We're not sure of this one. Notes won't snap to the scale until you confirm it.",
     compare: 'Compare keys',
     formatConfirm: (key: string): string => `Keep ${key}`,
   },

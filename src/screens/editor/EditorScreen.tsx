@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button } from '../../components/Button';
+import { CenteredContent } from '../../components/CenteredContent';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -46,7 +46,7 @@ export function EditorScreen({ navigation, route }: RootScreenProps<'Editor'>): 
       {state.status === 'loading' ? (
         <Spinner label={strings.editor.opening} />
       ) : (
-        <ScrollView contentContainerClassName="grow justify-center px-6 pb-16">
+        <CenteredContent>
           <ErrorNotice errorCode={state.errorCode}>
             {state.errorCode === 'corrupt-analysis' && (
               <Button label={strings.editor.analyzeAgain} onPress={analyzeProject} />
@@ -60,7 +60,7 @@ export function EditorScreen({ navigation, route }: RootScreenProps<'Editor'>): 
               onPress={navigation.goBack}
             />
           </ErrorNotice>
-        </ScrollView>
+        </CenteredContent>
       )}
     </Screen>
   );

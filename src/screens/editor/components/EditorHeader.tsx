@@ -2,13 +2,13 @@ import Redo from 'lucide-react-native/icons/redo-2';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactElement, ReactNode } from 'react';
 
+import { Banner } from '../../../components/Banner';
 import { IconButton } from '../../../components/IconButton';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { Text } from '../../../components/Text';
 import { strings } from '../../../i18n';
 import { useSession, useSessionState } from '../editor-context';
 import { useEditorNavigation } from '../routes';
-import { Banner } from './Banner';
 import { Chip } from './Chip';
 
 interface EditorHeaderProps {

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { STUDIO_MIX } from '../../../audio/presets';
+import { TextButton } from '../../../components/TextButton';
 import { strings } from '../../../i18n';
 import { Pill } from '../components/Pill';
 import { SectionHeader } from '../components/SectionHeader';
-import { TextButton } from '../components/TextButton';
 import { useSession, useSettings } from '../editor-context';
 
 interface EffectHeaderProps {

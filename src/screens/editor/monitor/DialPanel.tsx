@@ -60,7 +60,7 @@ function CentsReadout({ kind, isLarge = false }: CentsReadoutProps): ReactElemen
     pitch ? formatCents(pitch[`${kind}Cents`]) : text.noValue,
   );
   return (
-    <View accessible className="flex-1 items-center justify-center">
+    <View accessible className={`flex-1 items-center justify-center ${isLarge ? 'pt-5' : 'pt-0'}`}>
       <Text
         variant={isLarge ? 'caption' : 'axis'}
         color="muted"

@@ -4,7 +4,7 @@ export const MONITOR_MARGINS = { side: 16, bottom: 6 };
 /** Below this window height, a full-size card would leave too little room for the controls. */
 const MIN_REGULAR_WINDOW_HEIGHT = 700;
 
-const REGULAR_HEIGHTS = { dial: 112, meters: 64, besideVideo: 120, graph: 110 };
+const REGULAR_HEIGHTS = { dial: 112, meters: 64, besideVideo: 120, graph: 104 };
 const COMPACT_HEIGHTS = { dial: 84, meters: 60, besideVideo: 100, graph: 68 };
 
 const MAX_PORTRAIT_ASPECT_RATIO = 0.9;

@@ -24,7 +24,7 @@ export function Slider({ name, shortLabel, getHint }: SliderProps): ReactElement
 
   return (
     <View>
-      <View className="-mb-3 flex-row items-center pl-4">
+      <View className="-mb-3.5 flex-row items-center pl-4">
         <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2 py-2">
           <Text variant="label">{shortLabel ?? label}</Text>
           {getHint && <HintText name={name} getHint={getHint} />}

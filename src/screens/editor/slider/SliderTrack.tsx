@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { Thumb } from '../../../components/Thumb';
+import { useLayoutWidth } from '../../../components/useLayoutWidth';
 import { strings } from '../../../i18n';
 import { getAdjustableProps } from '../components/adjustable-props';
 import { useSession, useSettings } from '../editor-context';
-import { useLayoutWidth } from '../hooks/useLayoutWidth';
 import {
   convertValueToFraction,
   getSliderSpec,

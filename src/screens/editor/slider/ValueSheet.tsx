@@ -4,10 +4,10 @@ import { useController, useForm } from 'react-hook-form';
 import { Platform } from 'react-native';
 
 import { Button } from '../../../components/Button';
+import { Columns } from '../../../components/Columns';
 import { ModalSheet } from '../../../components/ModalSheet';
 import { TextField } from '../../../components/TextField';
 import { strings } from '../../../i18n';
-import { Columns } from '../components/Columns';
 import { useSession } from '../editor-context';
 import { getSliderSpec, type SliderName } from './slider-specs';
 import { getSliderValue, setSliderValue } from './slider-values';

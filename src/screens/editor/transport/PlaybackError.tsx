@@ -1,9 +1,9 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 
+import { Banner } from '../../../components/Banner';
 import { IconButton } from '../../../components/IconButton';
 import { strings } from '../../../i18n';
-import { Banner } from '../components/Banner';
 import { usePlayback, usePlaybackState } from '../editor-context';
 
 /** Explains why the system refused to play. `className` is for a margin. */

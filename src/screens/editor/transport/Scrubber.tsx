@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
+import { useLayoutWidth } from '../../../components/useLayoutWidth';
 import { strings } from '../../../i18n';
 import { formatDuration } from '../../../i18n/format';
 import { getAdjustableProps } from '../components/adjustable-props';
 import { usePlayback, usePlaybackState, useSession } from '../editor-context';
-import { useLayoutWidth } from '../hooks/useLayoutWidth';
 import { LoopFrame } from './LoopFrame';
 import { useScrubGesture, WAVEFORM_MARGIN } from './useScrubGesture';
 import { Waveform } from './Waveform';

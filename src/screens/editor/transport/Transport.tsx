@@ -27,7 +27,7 @@ export function Transport({ children }: PropsWithChildren): ReactElement {
     <View className="bg-card" style={{ paddingBottom: Math.max(bottom, MIN_BOTTOM_PADDING) }}>
       <Divider />
       <PlaybackError className="mx-4 mt-2" />
-      <View className="py-0.5">
+      <View className="pt-0.5">
         <Scrubber />
       </View>
       <View className="flex-row items-center gap-1.5 px-4">

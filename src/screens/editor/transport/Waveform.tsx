@@ -1,4 +1,5 @@
 import { chunk } from 'es-toolkit/array';
+import { mean } from 'es-toolkit/math';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
@@ -14,7 +15,7 @@ export function Waveform({ width }: { width: number }): ReactElement {
   const { durationSec, waveformPeaks } = useSession().analysis;
   const { positionSec } = usePlayback();
   const playedColor = usePlaybackState(({ source }) => (source === 'tuned' ? 'tuned' : 'sung'));
-  const peaks = chunk(waveformPeaks, PEAKS_PER_BAR).map(group => Math.max(...group));
+  const peaks = chunk(waveformPeaks, PEAKS_PER_BAR).map(mean);
 
   const playheadX = useDerivedValue(() => (positionSec.value / durationSec) * width);
   const playheadStyle = useAnimatedStyle(() => ({ transform: [{ translateX: playheadX.value }] }));

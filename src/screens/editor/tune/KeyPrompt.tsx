@@ -19,7 +19,7 @@ export function KeyPrompt({ onCompare }: { onCompare(): void }): ReactElement | 
   }
 
   return (
-    <View className="mx-2 mb-2 rounded-lg bg-warning-tint px-2 pb-1 pt-2.5">
+    <View className="mx-2 mb-2 gap-0.5 rounded-lg bg-warning-tint px-2 pb-1 pt-2.5">
       <Text role="heading" variant="option" color="warning">
         {text.title}
       </Text>

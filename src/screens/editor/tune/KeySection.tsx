@@ -27,7 +27,7 @@ export function KeySection(): ReactElement {
 
   return (
     <View>
-      <View className="flex-row flex-wrap items-center gap-x-1.5 py-1 pl-4 pr-3">
+      <View className="flex-row flex-wrap items-center gap-x-1.5 py-0.5 pl-4 pr-3">
         <Text aria-hidden variant="label" className="mr-0.5">
           {text.key}
         </Text>

@@ -3,10 +3,10 @@ import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 
 import { Button } from '../../../components/Button';
+import { Columns } from '../../../components/Columns';
 import { ModalSheet } from '../../../components/ModalSheet';
 import type { SheetProps } from '../../../components/Sheet';
 import { strings } from '../../../i18n';
-import { Columns } from '../components/Columns';
 import { usePlayback, usePlaybackState } from '../editor-context';
 import { PlaybackError } from '../transport/PlaybackError';
 

@@ -3,11 +3,11 @@ import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type FlatList } from 'react-native';
 import Animated, { useAnimatedScrollHandler } from 'react-native-reanimated';
 
+import { TextButton } from '../../../components/TextButton';
 import { strings } from '../../../i18n';
 import { joinDetails } from '../../../i18n/format';
 import type { DetectedNote } from '../../../native/audio-module';
 import { SectionHeader } from '../components/SectionHeader';
-import { TextButton } from '../components/TextButton';
 import { usePlayback, useSession, useSettings } from '../editor-context';
 import { useScrollOffset } from '../monitor/scroll-offset-context';
 import { useMonitorLayout } from '../monitor/useMonitorLayout';

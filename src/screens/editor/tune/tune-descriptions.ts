@@ -29,11 +29,11 @@ export function describeCorrectionAmount(percent: number): string {
   return percent === 100 ? strings.tune.everyNote : strings.tune.formatWindow(windowCents);
 }
 
-/** "A B C D E F G". */
+/** "A  B  C  D  E  F  G". */
 export function listScaleNotes(musicalKey: MusicalKey): string {
   return getScalePitchClasses(musicalKey)
     .map(pitchClass => spellNote(pitchClass, musicalKey).name)
-    .join(' ');
+    .join('  ');
 }
 
 /** Names the Expert settings that differ from their defaults. Empty if none does. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
 
-import { Text } from '../../../components/Text';
+import { Text } from './Text';
 
 interface TextButtonProps {
   label: string;

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Text } from '../../../components/Text';
-import { TINT_CLASSES, type Tone } from '../../../components/tones';
+import { Text } from './Text';
+import { TINT_CLASSES, type Tone } from './tones';
 
 interface BannerProps {
   tone: Tone;
@@ -26,7 +26,7 @@ export function Banner({
     <View
       className={`flex-row items-center gap-2 rounded-xl py-2 pl-4 pr-2 ${TINT_CLASSES[tone]} ${className}`}
     >
-      <View accessible role="alert" aria-live="polite" className="flex-1">
+      <View accessible role="alert" aria-live="polite" className="flex-1 gap-0.5">
         <Text variant="option" color={tone}>
           {title}
         </Text>
