@@ -10,6 +10,8 @@ interface VideoOptions {
   frameRate?: number;
   /** Adds a display matrix that turns the landscape picture upright, as phones do. */
   isRotated?: boolean;
+  /** With `isRotated`, the matrix also mirrors the picture, as front cameras do. */
+  isMirrored?: boolean;
   /** The time at which the audio track starts. The click stays with the flash. */
   audioStartSec?: number;
   /** Replaces the click with the sound of this file. */
@@ -23,12 +25,13 @@ const CLICK_DURATION_SEC = 0.004;
 const MATRIX_OFFSET_BYTES = 44;
 /** The matrix's first two rows, in 16.16 fixed point. */
 const QUARTER_TURN_MATRIX = [0, 0x10000, 0, -0x10000, 0, 0];
+const MIRRORED_QUARTER_TURN_MATRIX = [0, 0x10000, 0, 0x10000, 0, 0];
 
 /** Edits the first track's header, because ffmpeg's option for this differs between versions. */
-async function rotateVideo(path: string): Promise<void> {
+async function setDisplayMatrix(path: string, matrix: number[]): Promise<void> {
   const bytes = await readFile(path);
   const offset = bytes.indexOf('tkhd', bytes.lastIndexOf('moov')) + MATRIX_OFFSET_BYTES;
-  QUARTER_TURN_MATRIX.forEach((value, index) => bytes.writeInt32BE(value, offset + 4 * index));
+  matrix.forEach((value, index) => bytes.writeInt32BE(value, offset + 4 * index));
   await writeFile(path, bytes);
 }
 
@@ -68,7 +71,10 @@ export class MediaFactory {
       ['-metadata', 'location=+48.8584+002.2945/'],
     ]);
     if (isRotated) {
-      await rotateVideo(path);
+      await setDisplayMatrix(
+        path,
+        options.isMirrored ? MIRRORED_QUARTER_TURN_MATRIX : QUARTER_TURN_MATRIX,
+      );
     }
     return path;
   }

@@ -1,0 +1,62 @@
+import Lock from 'lucide-react-native/icons/lock';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Banner } from '../../components/Banner';
+import { Icon } from '../../components/Icon';
+import { OpenSettingsButton } from '../../components/OpenSettingsButton';
+import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+import { strings } from '../../i18n';
+import { useSession } from '../editor/editor-context';
+import { useEditorNavigation } from '../editor/routes';
+import { EXPORT_FORMATS, ExportChoices } from './components/ExportChoices';
+import { ExportStatus } from './components/ExportStatus';
+import { ExportSummary } from './components/ExportSummary';
+import { useExport } from './hooks/useExport';
+
+export function ExportScreen(): ReactElement {
+  const { goBack } = useEditorNavigation();
+  const { kind } = useSession().project;
+  const [format, setFormat] = useState(EXPORT_FORMATS[kind][0]);
+  const { state, startExport, reset } = useExport();
+  const { title, privacy } = strings.exportSheet;
+  const choices = (
+    <ExportChoices format={format} onSelectFormat={setFormat} onExport={startExport} />
+  );
+
+  if (!state) {
+    return (
+      <Sheet title={title} onClose={goBack}>
+        <ExportSummary format={format} />
+        {choices}
+        <View className="flex-row items-center justify-center gap-1.5">
+          <Icon icon={Lock} color="muted" size={14} />
+          <Text variant="caption" color="muted" className="shrink">
+            {privacy}
+          </Text>
+        </View>
+      </Sheet>
+    );
+  }
+
+  if (state.status === 'failed' && state.errorCode === 'photos-denied') {
+    return (
+      <Sheet title={title} footer={<OpenSettingsButton />} onClose={goBack}>
+        <Banner tone="warning" {...strings.errors[state.errorCode]} />
+        {choices}
+      </Sheet>
+    );
+  }
+
+  return (
+    <Sheet title={title} onClose={goBack}>
+      <ExportStatus
+        state={state}
+        onRetry={() => startExport(state.request)}
+        onReset={reset}
+        onDone={goBack}
+      />
+    </Sheet>
+  );
+}
