@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import { copyFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 
@@ -80,6 +81,14 @@ export class Phone {
   /** Returns paths, newest first. */
   listLibraryVideos(): string[] {
     return this.storage.listLibraryFiles().map(file => file.path);
+  }
+
+  /** Returns the paths in the app's document directory that match `pattern`. */
+  findAppFiles(pattern: RegExp): string[] {
+    const { documentDirectory } = this.storage.getDirectories();
+    return readdirSync(documentDirectory, { encoding: 'utf8', recursive: true })
+      .filter(path => pattern.test(path))
+      .map(path => join(documentDirectory, path));
   }
 
   /** Returns the file that `action` shares or saves to Files. */

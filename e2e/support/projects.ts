@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { Phone } from './phone';
 
@@ -73,4 +73,22 @@ export async function swipeProjectRow(page: Page, name: string): Promise<void> {
   await page.mouse.down();
   await page.mouse.move(x + 0.1 * width, y + height / 2, { steps: 8 });
   await page.mouse.up();
+}
+
+/** From Projects. Resolves once the timer shows at least `durationSec`, which must be under 60. */
+export async function startRecording(
+  page: Page,
+  kind: 'audio' | 'video',
+  durationSec: number,
+): Promise<void> {
+  await openRecorder(page, kind);
+  await page.getByRole('timer').waitFor();
+  await getButton(page, 'Record').click();
+  await expect
+    .poll(() => readTimerSec(page), { intervals: [100] })
+    .toBeGreaterThanOrEqual(durationSec);
+}
+
+async function readTimerSec(page: Page): Promise<number> {
+  return Number((await page.getByRole('timer').innerText()).slice('0:'.length, '0:00'.length));
 }

@@ -3,10 +3,15 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { StatusBar } from 'react-native';
 
+import { AboutScreen } from '../screens/about/AboutScreen';
+import { LicensesScreen } from '../screens/about/LicensesScreen';
 import { AnalysisScreen } from '../screens/analysis/AnalysisScreen';
 import { EditorScreen } from '../screens/editor/EditorScreen';
 import { NewProjectScreen } from '../screens/new-project/NewProjectScreen';
 import { ProjectsScreen } from '../screens/projects/ProjectsScreen';
+import { RecorderScreen } from '../screens/recorder/RecorderScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { VideoGridScreen } from '../screens/video-grid/VideoGridScreen';
 import { usePalette, useThemeName } from '../theme/ThemeProvider';
 import { SHEET_OPTIONS, type RootRoutes } from './routes';
 
@@ -23,9 +28,14 @@ export function RootNavigator(): ReactElement {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Projects" component={ProjectsScreen} />
         <Stack.Screen name="NewProject" component={NewProjectScreen} options={SHEET_OPTIONS} />
+        <Stack.Screen name="Recorder" component={RecorderScreen} />
+        <Stack.Screen name="VideoGrid" component={VideoGridScreen} />
         <Stack.Screen name="Analysis" component={AnalysisScreen} options={SHEET_OPTIONS} />
         {/* The iOS back swipe would take over drags on the sliders and the waveform. */}
         <Stack.Screen name="Editor" component={EditorScreen} options={{ gestureEnabled: false }} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="Licenses" component={LicensesScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -17,6 +17,7 @@ export type RootRoutes = {
   Editor: { projectId: string };
   Settings: undefined;
   About: undefined;
+  Licenses: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<

@@ -16,7 +16,9 @@ function createInitialState(): AppearanceState {
   return { appearance: 'dark' };
 }
 
-const AppearanceContext = createContext<StoreApi<AppearanceState>>(createStore(createInitialState));
+const DARK_STORE = createStore<AppearanceState>(() => ({ appearance: 'dark' }));
+
+const AppearanceContext = createContext<StoreApi<AppearanceState>>(DARK_STORE);
 
 interface ThemeProviderProps {
   keyValueStore: KeyValueStore;
@@ -33,6 +35,11 @@ export function ThemeProvider({ keyValueStore, children }: ThemeProviderProps): 
     ),
   );
   return <AppearanceContext value={store}>{children}</AppearanceContext>;
+}
+
+/** Ignores the chosen appearance, for controls over a camera picture. Put a `ThemeScope` inside. */
+export function DarkThemeProvider({ children }: { children: ReactNode }): ReactElement {
+  return <AppearanceContext value={DARK_STORE}>{children}</AppearanceContext>;
 }
 
 export function useAppearance(): [Appearance, (appearance: Appearance) => void] {

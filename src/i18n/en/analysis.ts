@@ -30,7 +30,7 @@ export const analysis = {
     messages: {
       silence: 'This take is silent. Check that nothing covers the microphone, and try again.',
       noise: "There's sound, but no notes to tune. Sing closer to the phone, somewhere quiet.",
-      speech: 'This sounds like talking. With no held notes, there is no key to find.',
+      speech: 'This sounds more like talking. Hardly any note is held, so the key is unclear.',
     },
     newTake: 'Try another take',
     openAnyway: 'Open it anyway',

@@ -2,6 +2,7 @@ import MicOff from 'lucide-react-native/icons/mic-off';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { Notice } from '../../components/Notice';
@@ -10,7 +11,6 @@ import { useProjectServices } from '../../context/app-context';
 import { strings } from '../../i18n';
 import type { RootScreenProps } from '../../navigation/routes';
 import type { AnalysisJob } from '../../projects/services';
-import { Banner } from '../editor/components/Banner';
 import { KeyCard } from './sections/KeyCard';
 import { NoteStatistics } from './sections/NoteStatistics';
 import { StageProgress } from './sections/StageProgress';

@@ -1,5 +1,6 @@
 import { sumBy } from 'es-toolkit/math';
 
+import { MIN_RELIABLE_CONFIDENCE } from '../../audio/limits';
 import type { AnalysisResult, DetectedNote } from '../../native/audio-module';
 
 /** Below the softest singing into a raw phone microphone. */
@@ -8,8 +9,11 @@ const MAX_SILENCE_PEAK_DB = -70;
 /** Longer than nearly every spoken syllable stays on one pitch. */
 const MIN_HELD_NOTE_SEC = 0.25;
 
-/** Of the voiced time. */
+/** Of the voiced time. It is low, because calling a quick song speech is the worse mistake. */
 const MIN_SINGING_HELD_SHARE = 0.2;
+
+/** Fewer spoken syllables can fit a key by chance. */
+const MIN_MELODY_NOTE_COUNT = 16;
 
 /** Shorter notes are scoops and falls, which a singer does not count as range. */
 const MIN_RANGE_NOTE_SEC = 0.12;
@@ -27,13 +31,14 @@ function getDurationSec({ startSec, endSec }: DetectedNote): number {
   return endSec - startSec;
 }
 
-export function classifyContent({ notes, truePeakDb }: AnalysisResult): TakeContent {
+export function classifyContent({ confidence, notes, truePeakDb }: AnalysisResult): TakeContent {
   if (notes.length === 0) {
     return truePeakDb < MAX_SILENCE_PEAK_DB ? 'silence' : 'noise';
   }
   const heldNotes = notes.filter(note => getDurationSec(note) >= MIN_HELD_NOTE_SEC);
   const heldShare = sumBy(heldNotes, getDurationSec) / sumBy(notes, getDurationSec);
-  return heldShare < MIN_SINGING_HELD_SHARE ? 'speech' : 'singing';
+  const fitsKey = notes.length >= MIN_MELODY_NOTE_COUNT && confidence >= MIN_RELIABLE_CONFIDENCE;
+  return heldShare >= MIN_SINGING_HELD_SHARE || fitsKey ? 'singing' : 'speech';
 }
 
 /** `notes` must not be empty. */

@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Lock from 'lucide-react-native/icons/lock';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, View, type AccessibilityActionEvent } from 'react-native';
 import { Pressable } from 'react-native-gesture-handler';
 
 import { Icon } from '../../../components/Icon';
@@ -47,38 +47,56 @@ export function ProjectRow({ project, isDuplicating, onCommand }: ProjectRowProp
   const status = isDuplicating ? 'duplicating' : project.status;
   const details = status === 'ready' ? formatDetails(project) : text.statuses[status];
   const label = joinDetails(project.name, details);
+  const actions = listActions(project).map(name => ({ name, label: text.actions[name] }));
 
   function openMenu(): void {
     haptics.playTick();
     onCommand('menu', project);
   }
 
+  function openProject(): void {
+    onCommand('open', project);
+  }
+
+  function runAccessibilityAction({ nativeEvent: { actionName } }: AccessibilityActionEvent): void {
+    onCommand(actionName === 'activate' ? 'open' : (actionName as ProjectAction), project);
+  }
+
+  // The outer view is the accessible one, because this Pressable drops custom actions on iOS.
   return (
-    <Pressable
-      accessibilityRole="button"
-      accessibilityLabel={status === 'failed' ? joinDetails(label, text.retry) : label}
-      accessibilityActions={listActions(project).map(name => ({ name, label: text.actions[name] }))}
-      onAccessibilityAction={event =>
-        onCommand(event.nativeEvent.actionName as ProjectAction, project)
-      }
-      onPress={() => onCommand('open', project)}
-      onLongPress={openMenu}
+    <View
+      accessible
+      role="button"
+      aria-label={status === 'failed' ? joinDetails(label, text.retry) : label}
+      accessibilityActions={[{ name: 'activate', label: text.open }, ...actions]}
+      onAccessibilityAction={runAccessibilityAction}
+      onAccessibilityTap={openProject}
     >
-      {({ pressed }) => (
-        <View className={`flex-row items-center gap-3 p-2.5 ${pressed ? 'bg-control' : 'bg-card'}`}>
-          <ProjectThumbnail project={project} />
-          <View className="flex-1 gap-0.5">
-            <Text variant="action" numberOfLines={2}>
-              {project.name}
-            </Text>
-            <Text variant="caption" color={DETAIL_COLORS[status]}>
-              {details}
-            </Text>
+      <Pressable
+        accessible={false}
+        accessibilityRole="none"
+        importantForAccessibility="no"
+        onPress={openProject}
+        onLongPress={openMenu}
+      >
+        {({ pressed }) => (
+          <View
+            className={`flex-row items-center gap-3 p-2.5 ${pressed ? 'bg-control' : 'bg-card'}`}
+          >
+            <ProjectThumbnail project={project} />
+            <View className="flex-1 gap-0.5">
+              <Text variant="action" numberOfLines={2}>
+                {project.name}
+              </Text>
+              <Text variant="caption" color={DETAIL_COLORS[status]}>
+                {details}
+              </Text>
+            </View>
+            <StatusIndicator status={status} />
           </View>
-          <StatusIndicator status={status} />
-        </View>
-      )}
-    </Pressable>
+        )}
+      </Pressable>
+    </View>
   );
 }
 

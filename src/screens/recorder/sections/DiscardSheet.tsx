@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+
+import { ConfirmNotice } from '../../../components/ConfirmNotice';
+import { Sheet } from '../../../components/Sheet';
+import { strings } from '../../../i18n';
+
+interface DiscardSheetProps {
+  /** Recording continues behind the question, so a stray tap costs nothing. */
+  isRecording: boolean;
+  onDiscard(): void;
+  /** Also called after `onDiscard`. */
+  onClose(): void;
+}
+
+export function DiscardSheet({ isRecording, onDiscard, onClose }: DiscardSheetProps): ReactElement {
+  const { confirmDiscard, notSaved, stillRecording } = strings.recorder;
+  const { title, cancelLabel } = isRecording ? stillRecording : notSaved;
+
+  function discardAndClose(): void {
+    onDiscard();
+    onClose();
+  }
+
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <ConfirmNotice
+        {...confirmDiscard}
+        cancelLabel={cancelLabel}
+        onConfirm={discardAndClose}
+        onCancel={onClose}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,69 @@
+import { useState, type ReactElement, type Ref } from 'react';
+import { StatusBar, View } from 'react-native';
+
+import { Button } from '../../../components/Button';
+import { ErrorNotice } from '../../../components/ErrorNotice';
+import { useDevice } from '../../../context/app-context';
+import { strings } from '../../../i18n';
+import type { CameraFacing, CameraHandle } from '../../../native/camera-view';
+import { DarkThemeProvider } from '../../../theme/ThemeProvider';
+import { ThemeScope } from '../../../theme/ThemeScope';
+import { NoticeScreen } from '../components/NoticeScreen';
+import type { TakeRecorder } from '../take-recorder';
+import { CameraControls } from './CameraControls';
+
+interface VideoRecorderProps {
+  recorder: TakeRecorder;
+  cameraRef: Ref<CameraHandle>;
+  /** A button for what works without a camera. */
+  alternative: ReactElement;
+}
+
+export function VideoRecorder({
+  recorder,
+  cameraRef,
+  alternative,
+}: VideoRecorderProps): ReactElement {
+  const { camera } = useDevice();
+  const [facing, setFacing] = useState<CameraFacing>('front');
+  const [cameraStatus, setCameraStatus] = useState<'starting' | 'ready' | 'unavailable'>(
+    'starting',
+  );
+
+  function flipCamera(): void {
+    setFacing(facing === 'front' ? 'back' : 'front');
+    setCameraStatus('starting');
+  }
+
+  if (cameraStatus === 'unavailable') {
+    return (
+      <NoticeScreen>
+        <ErrorNotice errorCode="camera-unavailable">
+          <Button label={strings.recorder.useOtherCamera} onPress={flipCamera} />
+          {alternative}
+        </ErrorNotice>
+      </NoticeScreen>
+    );
+  }
+
+  return (
+    <DarkThemeProvider>
+      <ThemeScope>
+        <StatusBar barStyle="light-content" />
+        <View className="absolute inset-0 bg-black">
+          <camera.View
+            ref={cameraRef}
+            facing={facing}
+            onReady={() => setCameraStatus('ready')}
+            onUnavailable={() => setCameraStatus('unavailable')}
+          />
+        </View>
+        <CameraControls
+          recorder={recorder}
+          isCameraReady={cameraStatus === 'ready'}
+          onFlip={flipCamera}
+        />
+      </ThemeScope>
+    </DarkThemeProvider>
+  );
+}
