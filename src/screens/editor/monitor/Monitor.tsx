@@ -6,7 +6,9 @@ import Animated, { clamp, useAnimatedStyle, useDerivedValue } from 'react-native
 import { IconButton } from '../../../components/IconButton';
 import { strings } from '../../../i18n';
 import { usePalette } from '../../../theme/ThemeProvider';
+import { PitchGraph } from '../pitch-graph/PitchGraph';
 import { useEditorNavigation, type EditorTabRoutes } from '../routes';
+import { VideoPreview } from '../video/VideoPreview';
 import { DialPanel } from './DialPanel';
 import { Meter } from './Meter';
 import { MONITOR_MARGINS } from './monitor-layout';
@@ -39,7 +41,7 @@ export function Monitor({ tabName }: { tabName: keyof EditorTabRoutes }): ReactE
       <Animated.View style={[styles.card, { backgroundColor: canvas }, cardStyle]}>
         {hasVideo && (
           <Animated.View style={[styles.video, videoStyle]}>
-            <View testID="VideoPreview" />
+            <VideoPreview />
           </Animated.View>
         )}
         <View style={{ marginLeft: videoWidth, height: panelHeight }}>
@@ -57,7 +59,7 @@ export function Monitor({ tabName }: { tabName: keyof EditorTabRoutes }): ReactE
             <View
               style={[{ height: graphHeight }, isVideoBesideGraph && { marginLeft: videoWidth }]}
             >
-              <View testID="PitchGraph" />
+              <PitchGraph height={graphHeight} />
             </View>
             <View className="absolute right-0" style={hasVideo && { top: panelHeight }}>
               <IconButton
@@ -65,6 +67,7 @@ export function Monitor({ tabName }: { tabName: keyof EditorTabRoutes }): ReactE
                 label={strings.editor.monitor.editNotes}
                 color="muted"
                 size={18}
+                className="bg-canvas/80"
                 onPress={() => navigation.navigate('NoteEditor')}
               />
             </View>

@@ -1,8 +1,11 @@
 /** Around the card, and between it and the controls. */
 export const MONITOR_MARGINS = { side: 16, bottom: 6 };
 
+/** The card's height is fixed, so its text can grow only this much. */
+export const MAX_MONITOR_FONT_SCALE = 1.15;
+
 /** Below this window height, a full-size card would leave too little room for the controls. */
-const MIN_REGULAR_WINDOW_HEIGHT = 700;
+export const MIN_REGULAR_WINDOW_HEIGHT = 700;
 
 const REGULAR_HEIGHTS = { dial: 112, meters: 64, besideVideo: 120, graph: 104 };
 const COMPACT_HEIGHTS = { dial: 84, meters: 60, besideVideo: 100, graph: 68 };
@@ -10,7 +13,7 @@ const COMPACT_HEIGHTS = { dial: 84, meters: 60, besideVideo: 100, graph: 68 };
 const MAX_PORTRAIT_ASPECT_RATIO = 0.9;
 
 /** Of the card's width. */
-const MAX_VIDEO_FRACTIONS = { besideGraph: 0.38, aboveGraph: 0.6 };
+const MAX_VIDEO_FRACTIONS = { besideGraph: 0.38, pitch: 0.6, meters: 0.52 };
 
 export interface MonitorOptions {
   /** `pitch` is the dial above the graph. */
@@ -54,7 +57,7 @@ export function computeMonitorLayout({
         aspectRatio * (panelHeight + graphHeight),
         MAX_VIDEO_FRACTIONS.besideGraph * cardWidth,
       )
-    : Math.min(aspectRatio * panelHeight, MAX_VIDEO_FRACTIONS.aboveGraph * cardWidth);
+    : Math.min(aspectRatio * panelHeight, MAX_VIDEO_FRACTIONS[content] * cardWidth);
   const panelWidth = cardWidth - videoWidth;
   return { content, panelWidth, panelHeight, graphHeight, videoWidth, isVideoBesideGraph };
 }

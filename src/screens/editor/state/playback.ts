@@ -25,6 +25,8 @@ export interface PlaybackState {
   loopRegion?: TimeRange;
   /** For text. During playback it updates when the note changes, and otherwise at 4 Hz. */
   readout: PlayerState;
+  /** Changes when the singer plays or seeks, which returns a panned graph to the playhead. */
+  playOrSeekCount: number;
   /** Why the latest `play` or `playRange` call was refused. */
   errorCode?: ErrorCode;
 }
@@ -55,6 +57,7 @@ export function createPlayback(
     isPlaying: false,
     source: 'tuned',
     readout: INITIAL_PLAYER_STATE,
+    playOrSeekCount: 0,
   }));
   let readoutTimeMs = 0;
 
@@ -68,6 +71,10 @@ export function createPlayback(
       readoutTimeMs = Date.now();
       store.setState({ isPlaying: state.isPlaying, readout: state });
     }
+  }
+
+  function countPlayOrSeek(): void {
+    store.setState(state => ({ playOrSeekCount: state.playOrSeekCount + 1 }));
   }
 
   function dismissError(): void {
@@ -84,12 +91,16 @@ export function createPlayback(
     positionSec,
     playerState,
     store,
-    play: () => player.play().then(dismissError, publishError),
+    play() {
+      countPlayOrSeek();
+      player.play().then(dismissError, publishError);
+    },
     playRange: range => player.playRange(range).then(dismissError, publishError),
     pause: () => player.pause(),
     seek(requestedSec) {
       const clampedSec = clamp(requestedSec, 0, analysis.durationSec);
       positionSec.value = clampedSec;
+      countPlayOrSeek();
       player.seek(clampedSec);
     },
     setSource(source) {

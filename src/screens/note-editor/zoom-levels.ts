@@ -1,0 +1,16 @@
+import { MIN_REGULAR_WINDOW_HEIGHT } from '../editor/monitor/monitor-layout';
+import type { GraphScale } from '../editor/pitch-graph/graph-geometry';
+
+/** The scale at zoom level 0: about one phrase across a phone. */
+export const NOTE_EDITOR_SCALE: GraphScale = { pointsPerSec: 90, pointsPerSemitone: 30 };
+
+/** The lowest level at which neighboring lanes fit their labels. */
+export const MIN_ZOOM_LEVEL = -3;
+
+/** Here a note of a fast run is as wide as a fingertip. */
+export const MAX_ZOOM_LEVEL = 3;
+
+/** A short phone starts zoomed out, so that a phrase's range still fits. */
+export function getInitialZoomLevel(windowHeight: number): number {
+  return windowHeight < MIN_REGULAR_WINDOW_HEIGHT ? -1 : 0;
+}
