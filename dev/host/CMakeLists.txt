@@ -21,3 +21,7 @@ if(APPLE)
   # Node supplies the Node-API symbols when it loads the addon.
   target_link_options(engine_addon PRIVATE LINKER:-undefined,dynamic_lookup)
 endif()
+
+add_executable(stage_benchmark EXCLUDE_FROM_ALL bench/StageBenchmark.cpp)
+target_link_libraries(stage_benchmark PRIVATE tunefinch_engine)
+target_compile_options(stage_benchmark PRIVATE -O2 -Wall -Wextra)
