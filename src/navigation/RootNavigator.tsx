@@ -1,7 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import { StatusBar } from 'react-native';
 
 import { AboutScreen } from '../screens/about/AboutScreen';
 import { LicensesScreen } from '../screens/about/LicensesScreen';
@@ -24,8 +23,10 @@ export function RootNavigator(): ReactElement {
 
   return (
     <NavigationContainer theme={theme}>
-      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {/* React Native's StatusBar uses a UIApplication API that iOS 27 ignores. */}
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, statusBarStyle: isDark ? 'light' : 'dark' }}
+      >
         <Stack.Screen name="Projects" component={ProjectsScreen} />
         <Stack.Screen name="NewProject" component={NewProjectScreen} options={SHEET_OPTIONS} />
         <Stack.Screen name="Recorder" component={RecorderScreen} />

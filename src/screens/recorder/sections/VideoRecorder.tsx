@@ -1,12 +1,14 @@
-import { useState, type ReactElement, type Ref } from 'react';
-import { StatusBar, View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement, type Ref } from 'react';
+import { View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { ErrorNotice } from '../../../components/ErrorNotice';
 import { useDevice } from '../../../context/app-context';
 import { strings } from '../../../i18n';
 import type { CameraFacing, CameraHandle } from '../../../native/camera-view';
-import { DarkThemeProvider } from '../../../theme/ThemeProvider';
+import type { RootScreenProps } from '../../../navigation/routes';
+import { DarkThemeProvider, useThemeName } from '../../../theme/ThemeProvider';
 import { ThemeScope } from '../../../theme/ThemeScope';
 import { NoticeScreen } from '../components/NoticeScreen';
 import type { TakeRecorder } from '../take-recorder';
@@ -29,6 +31,12 @@ export function VideoRecorder({
   const [cameraStatus, setCameraStatus] = useState<'starting' | 'ready' | 'unavailable'>(
     'starting',
   );
+  const navigation = useNavigation<RootScreenProps<'Recorder'>['navigation']>();
+  const isBackgroundDark = useThemeName() === 'dark' || cameraStatus !== 'unavailable';
+
+  useEffect(() => {
+    navigation.setOptions({ statusBarStyle: isBackgroundDark ? 'light' : 'dark' });
+  }, [navigation, isBackgroundDark]);
 
   function flipCamera(): void {
     setFacing(facing === 'front' ? 'back' : 'front');
@@ -49,7 +57,6 @@ export function VideoRecorder({
   return (
     <DarkThemeProvider>
       <ThemeScope>
-        <StatusBar barStyle="light-content" />
         <View className="absolute inset-0 bg-black">
           <camera.View
             ref={cameraRef}
