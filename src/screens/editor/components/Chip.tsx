@@ -18,7 +18,7 @@ export function Chip({ label, isHighlighted, onPress, ...roleProps }: ChipProps)
       onPress={() => onPress()}
       {...roleProps}
     >
-      <View className={`min-h-8 justify-center rounded-full px-3.5 ${backgroundClass}`}>
+      <View className={`min-h-8 justify-center rounded-full px-3 ${backgroundClass}`}>
         <Text variant="option" color={isHighlighted ? 'contrast' : 'foreground'}>
           {label}
         </Text>

@@ -6,6 +6,7 @@ import { strings } from '../../../i18n';
 import { formatCents } from '../../../i18n/format';
 import { usePlaybackState } from '../editor-context';
 import { Dial } from './Dial';
+import { MAX_MONITOR_FONT_SCALE } from './monitor-layout';
 
 /** The narrowest panels that fit the dial with two columns of readouts, and with one. */
 const MIN_TWO_COLUMN_WIDTH = 280;
@@ -13,9 +14,6 @@ const MIN_ONE_COLUMN_WIDTH = 176;
 
 const READOUT_WIDTH = 68;
 const READOUT_ROW_HEIGHT = 38;
-
-/** The panel's height is fixed, so its text can grow only this much. */
-const MAX_READOUT_FONT_SCALE = 1.15;
 
 export function DialPanel({ width, height }: { width: number; height: number }): ReactElement {
   if (width >= MIN_TWO_COLUMN_WIDTH) {
@@ -64,7 +62,7 @@ function CentsReadout({ kind, isLarge = false }: CentsReadoutProps): ReactElemen
       <Text
         variant={isLarge ? 'caption' : 'axis'}
         color="muted"
-        maxFontSizeMultiplier={MAX_READOUT_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_MONITOR_FONT_SCALE}
       >
         {text[kind]}
       </Text>
@@ -72,7 +70,7 @@ function CentsReadout({ kind, isLarge = false }: CentsReadoutProps): ReactElemen
         isTabular
         variant={isLarge ? 'heading' : 'subheading'}
         color={kind}
-        maxFontSizeMultiplier={MAX_READOUT_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_MONITOR_FONT_SCALE}
       >
         {value}
       </Text>

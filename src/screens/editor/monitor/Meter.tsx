@@ -8,6 +8,7 @@ import { strings } from '../../../i18n';
 import { formatDb } from '../../../i18n/format';
 import { usePlayback, usePlaybackState } from '../editor-context';
 import { INDICATOR_SPRING } from './indicator-spring';
+import { MAX_MONITOR_FONT_SCALE } from './monitor-layout';
 
 /** By field of PlayerState. */
 const METERS = {
@@ -30,12 +31,20 @@ export function Meter({ name, isStacked = false }: MeterProps): ReactElement {
   );
 
   return (
-    <View accessible className="flex-row flex-wrap items-center justify-between">
-      <Text variant="caption" color="muted" className={isStacked ? 'w-full' : 'min-w-[34%] pr-2'}>
+    <View accessible className={isStacked ? 'flex-col' : 'flex-row'}>
+      <Text
+        variant="caption"
+        color="muted"
+        className="min-w-24"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_MONITOR_FONT_SCALE}
+      >
         {strings.editor.monitor.meters[name]}
       </Text>
-      <LevelMeter kind={kind} fraction={fraction} />
-      <MeterValue name={name} />
+      <View className="grow flex-row items-center">
+        <LevelMeter kind={kind} fraction={fraction} />
+        <MeterValue name={name} />
+      </View>
     </View>
   );
 }
@@ -49,7 +58,12 @@ function MeterValue({ name }: Pick<MeterProps, 'name'>): ReactElement {
     return formatDb(kind === 'reduction' ? -readout[name] : readout[name]);
   });
   return (
-    <Text isTabular variant="option" className="min-w-[64px] text-right">
+    <Text
+      isTabular
+      variant="option"
+      className="min-w-[62px] text-right"
+      maxFontSizeMultiplier={MAX_MONITOR_FONT_SCALE}
+    >
       {value}
     </Text>
   );

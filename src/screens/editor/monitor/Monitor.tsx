@@ -1,15 +1,12 @@
-import Maximize from 'lucide-react-native/icons/maximize-2';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { clamp, useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 
-import { IconButton } from '../../../components/IconButton';
-import { strings } from '../../../i18n';
 import { usePalette } from '../../../theme/ThemeProvider';
-import { PitchGraph } from '../pitch-graph/PitchGraph';
-import { useEditorNavigation, type EditorTabRoutes } from '../routes';
+import type { EditorTabRoutes } from '../routes';
 import { VideoPreview } from '../video/VideoPreview';
 import { DialPanel } from './DialPanel';
+import { GraphPanel } from './GraphPanel';
 import { Meter } from './Meter';
 import { MONITOR_MARGINS } from './monitor-layout';
 import { useScrollOffset } from './scroll-offset-context';
@@ -21,10 +18,9 @@ import { useMonitorLayout } from './useMonitorLayout';
  */
 export function Monitor({ tabName }: { tabName: keyof EditorTabRoutes }): ReactElement {
   const scrollOffset = useScrollOffset();
-  const navigation = useEditorNavigation();
   const { canvas } = usePalette();
-  const { content, panelWidth, panelHeight, graphHeight, videoWidth, isVideoBesideGraph } =
-    useMonitorLayout(tabName);
+  const layout = useMonitorLayout(tabName);
+  const { content, panelWidth, panelHeight, graphHeight, videoWidth, isVideoBesideGraph } = layout;
   const hasVideo = videoWidth > 0;
   const expandedHeight = panelHeight + graphHeight;
 
@@ -54,25 +50,7 @@ export function Monitor({ tabName }: { tabName: keyof EditorTabRoutes }): ReactE
             </View>
           )}
         </View>
-        {content === 'pitch' && (
-          <>
-            <View
-              style={[{ height: graphHeight }, isVideoBesideGraph && { marginLeft: videoWidth }]}
-            >
-              <PitchGraph height={graphHeight} />
-            </View>
-            <View className="absolute right-0" style={hasVideo && { top: panelHeight }}>
-              <IconButton
-                icon={Maximize}
-                label={strings.editor.monitor.editNotes}
-                color="muted"
-                size={18}
-                className="bg-canvas/80"
-                onPress={() => navigation.navigate('NoteEditor')}
-              />
-            </View>
-          </>
-        )}
+        {content === 'pitch' && <GraphPanel layout={layout} />}
       </Animated.View>
     </View>
   );

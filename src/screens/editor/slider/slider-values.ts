@@ -9,7 +9,12 @@ export function getSliderValue({ tune, mix }: Settings, name: SliderName): numbe
 }
 
 export function setSliderValue(session: ProjectSession, name: SliderName, value: number): void {
-  if (name in session.store.getState().settings.tune) {
+  const { settings } = session.store.getState();
+  // Most touch events of a slow drag stay within one step.
+  if (value === getSliderValue(settings, name)) {
+    return;
+  }
+  if (name in settings.tune) {
     session.updateTune({ [name]: value });
   } else {
     session.updateMix({ [name]: value });

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Divider } from '../../../components/Card';
@@ -24,7 +24,10 @@ export function Transport({ children }: PropsWithChildren): ReactElement {
   const text = strings.editor.transport;
 
   return (
-    <View className="bg-card" style={{ paddingBottom: Math.max(bottom, MIN_BOTTOM_PADDING) }}>
+    <View
+      className="bg-card"
+      style={[styles.shadow, { paddingBottom: Math.max(bottom, MIN_BOTTOM_PADDING) }]}
+    >
       <Divider />
       <PlaybackError className="mx-4 mt-2" />
       <View className="pt-0.5">
@@ -63,3 +66,7 @@ function PlaybackTime(): ReactElement {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  shadow: { boxShadow: '0 -4px 12px rgba(0, 0, 0, 0.16)' },
+});

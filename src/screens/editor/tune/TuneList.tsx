@@ -85,5 +85,5 @@ export function TuneList(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: 16, paddingBottom: 16 },
+  content: { paddingHorizontal: 16, paddingBottom: 28 },
 });
