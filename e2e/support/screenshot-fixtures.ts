@@ -1,3 +1,5 @@
+import type { Locator } from '@playwright/test';
+
 import { PHONE_OPTIONS } from './chromium';
 import { test as base } from './fixtures';
 
@@ -14,8 +16,11 @@ const VARIANTS = [
 ] as const;
 
 interface ScreenshotFixtures {
-  /** Saves the screen as `name`.small.png, `name`.light.png and `name`.dark.png. */
-  captureState(name: string): Promise<void>;
+  /**
+   * Saves the screen as `name`.small.png, `name`.light.png and `name`.dark.png. Resizing can move a
+   * scroll view, so each variant first scrolls `topElement` to the top.
+   */
+  captureState(name: string, topElement?: Locator): Promise<void>;
 }
 
 export const test = base.extend<ScreenshotFixtures>({
@@ -27,11 +32,15 @@ export const test = base.extend<ScreenshotFixtures>({
       'appearance',
       JSON.stringify({ state: { appearance: 'system' }, version: 0 }),
     );
-    await provide(async name => {
+    await provide(async (name, topElement) => {
       for (const { suffix, colorScheme, viewport } of VARIANTS) {
         await page.emulateMedia({ colorScheme });
         await page.setViewportSize(viewport);
         await page.waitForTimeout(SETTLE_TIME_MS);
+        if (topElement) {
+          await topElement.evaluate(element => element.scrollIntoView());
+          await page.waitForTimeout(SETTLE_TIME_MS);
+        }
         await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.${suffix}.png` });
       }
     });
