@@ -18,7 +18,7 @@ import {
 } from '../../editor/pitch-graph/graph-geometry';
 import { useVoiceCenter } from '../../editor/pitch-graph/useVoiceCenter';
 import type { GraphPoint } from '../note-touch';
-import { NOTE_EDITOR_SCALE } from '../zoom-levels';
+import { getInitialZoomLevel, NOTE_EDITOR_SCALE } from '../zoom-levels';
 
 /** A revealed point ends within this fraction of the graph's size from its center. */
 const REVEAL_FRACTION = 0.25;
