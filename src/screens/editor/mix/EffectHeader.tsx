@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 
 import { STUDIO_MIX } from '../../../audio/presets';
 import { TextButton } from '../../../components/TextButton';
@@ -14,10 +14,18 @@ interface EffectHeaderProps {
 }
 
 export function EffectHeader({ title, mixName }: EffectHeaderProps): ReactElement {
-  const { updateMix } = useSession();
+  const { store, updateMix } = useSession();
+  const activePercent = useRef(STUDIO_MIX[mixName]);
   const isOff = useSettings(({ mix }) => mix[mixName] === 0);
   const text = strings.mix;
   const action = isOff ? text.turnOn : text.turnOff;
+
+  function toggleEffect(): void {
+    if (!isOff) {
+      activePercent.current = store.getState().settings.mix[mixName];
+    }
+    updateMix({ [mixName]: isOff ? activePercent.current : 0 });
+  }
 
   return (
     <SectionHeader title={title}>
@@ -25,7 +33,7 @@ export function EffectHeader({ title, mixName }: EffectHeaderProps): ReactElemen
       <TextButton
         label={action}
         fullLabel={text.formatEffectAction(action, title)}
-        onPress={() => updateMix({ [mixName]: isOff ? STUDIO_MIX[mixName] : 0 })}
+        onPress={toggleEffect}
       />
     </SectionHeader>
   );

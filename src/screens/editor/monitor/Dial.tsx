@@ -53,7 +53,7 @@ function CurrentNote(): ReactElement {
           ? `${formatNote(reading.midi, musicalKey)}, ${formatCents(reading.cents)}`
           : text.noNote
       }
-      className="absolute inset-x-0 top-[48px] h-12 items-center justify-center"
+      className="absolute inset-x-0 top-11 h-14 items-center justify-center"
     >
       <Text allowFontScaling={false} variant="display" color={note ? 'foreground' : 'muted'}>
         {note?.name ?? text.noValue}

@@ -12,6 +12,7 @@ import type { MonitorLayout } from './monitor-layout';
 export function GraphPanel({ layout }: { layout: MonitorLayout }): ReactElement {
   const navigation = useEditorNavigation();
   const { panelHeight, graphHeight, videoWidth, isVideoBesideGraph } = layout;
+  const hasVideo = videoWidth > 0;
 
   function openNoteEditor(): void {
     navigation.navigate('NoteEditor');
@@ -28,8 +29,8 @@ export function GraphPanel({ layout }: { layout: MonitorLayout }): ReactElement 
       >
         <PitchGraph height={graphHeight} />
       </Pressable>
-      <View className="absolute right-0" style={videoWidth > 0 && { top: panelHeight }}>
-        <View className="absolute inset-2 rounded-full bg-canvas/80" />
+      <View className="absolute right-0" style={hasVideo && { top: panelHeight }}>
+        {hasVideo && <View className="absolute inset-2 rounded-full bg-canvas/80" />}
         <IconButton
           icon={Maximize}
           label={strings.editor.monitor.editNotes}
