@@ -1,6 +1,5 @@
 import path from 'node:path';
 
-import { createDefaultSettings } from '../../src/audio/default-settings';
 import { createEngineParams } from '../../src/audio/engine-params';
 import type { Settings } from '../../src/audio/settings';
 import type { AnalysisResult, DspEngine, EngineParams, Take } from '../../src/native/audio-module';
@@ -42,16 +41,4 @@ export function renderTake(
 ): Promise<void> {
   const params = createTakeParams(analyzedTake, settings);
   return engine.render(TASK_ID, analyzedTake.take, params, outputPath, ignoreProgress);
-}
-
-/** Fractional MIDI pitch at A440 per 10 ms frame; 0 where the frame is unvoiced. */
-export async function readSungMidi(
-  engine: DspEngine,
-  analyzedTake: AnalyzedTake,
-): Promise<number[]> {
-  const params = createTakeParams(analyzedTake, createDefaultSettings(analyzedTake.analysis));
-  await engine.openPlayer(analyzedTake.take, params);
-  const { sungMidi } = await engine.getPitchCurve({ startSec: 0, endSec: Infinity });
-  engine.closePlayer();
-  return sungMidi;
 }

@@ -8,6 +8,8 @@
 #include "DspEngine.hpp"
 #include "JsConversions.hpp"
 #include "bridge/PlayerOutput.h"
+#include "core/EngineError.hpp"
+#include "io/PitchFramesFile.hpp"
 
 // Each function reads its arguments before it creates an AsyncCall: a call that an invalid argument
 // left without a completion would keep the process alive.
@@ -113,6 +115,14 @@ void fillPlayerFrames(const Arguments& arguments) {
   renderPlayerFrames(samples.Data(), static_cast<int32_t>(samples.ElementLength() / 2));
 }
 
+Napi::Value readF0Hz(const Arguments& arguments) {
+  try {
+    return convertToJs(arguments.Env(), readPitchFrames(readString(arguments[0])).f0Hz);
+  } catch (const EngineError& error) {
+    throw Napi::Error::New(arguments.Env(), error.what());
+  }
+}
+
 Napi::Object initializeAddon(Napi::Env env, Napi::Object exports) {
   // The environment deletes the engine when it shuts down.
   env.SetInstanceData(new DspEngine());
@@ -136,6 +146,7 @@ Napi::Object initializeAddon(Napi::Env env, Napi::Object exports) {
   dspEngine.Set("getPitchCurve", Napi::Function::New<getPitchCurve>(env));
   exports.Set("dspEngine", dspEngine);
   exports.Set("fillPlayerFrames", Napi::Function::New<fillPlayerFrames>(env));
+  exports.Set("readF0Hz", Napi::Function::New<readF0Hz>(env));
   return exports;
 }
 

@@ -1,8 +1,7 @@
 import { statSync } from 'node:fs';
 
-import { convertMidiToHz } from '../../synthesis/voice';
 import { loadAddon } from '../addon';
-import { analyzeTake, readSungMidi, renderTake } from '../take-commands';
+import { analyzeTake, renderTake } from '../take-commands';
 import { runInTempDirectory } from '../temp-directory';
 
 import { parseArguments } from './parse-arguments';
@@ -17,7 +16,7 @@ function isSameFile(inputPath: string, outputPath: string): boolean {
 async function runCommand(tempDirectory: string): Promise<void> {
   const command = parseArguments(process.argv.slice(2));
   // This module runs as build/engine-cli.cjs.
-  const { dspEngine } = loadAddon(__dirname);
+  const { dspEngine, readF0Hz } = loadAddon(__dirname);
   const analyzedTake = await analyzeTake(dspEngine, command.inputPath, tempDirectory);
 
   if (command.name === 'render') {
@@ -31,8 +30,7 @@ async function runCommand(tempDirectory: string): Promise<void> {
 
   const { detectedKey, detectedScale, confidence } = analyzedTake.analysis;
   const notes = analyzedTake.analysis.notes.map(note => ({ ...note, override: 'auto' }));
-  const sungMidi = await readSungMidi(dspEngine, analyzedTake);
-  const f0Hz = sungMidi.map(midi => (midi === 0 ? 0 : convertMidiToHz(midi)));
+  const f0Hz = readF0Hz(analyzedTake.take.pitchFramesPath);
   console.log(JSON.stringify({ detectedKey, detectedScale, confidence, notes, f0Hz }));
 }
 
