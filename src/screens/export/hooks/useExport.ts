@@ -35,14 +35,7 @@ export function useExport(): Export {
     setState(undefined);
   }
 
-  async function startExport(request: ExportRequest): Promise<void> {
-    if (controllerRef.current && !controllerRef.current.signal.aborted) {
-      return;
-    }
-    const controller = new AbortController();
-    const { signal } = controller;
-    controllerRef.current = controller;
-
+  async function runExport(request: ExportRequest, signal: AbortSignal): Promise<void> {
     function showPhase(phase: ExportPhase | undefined): void {
       if (!signal.aborted) {
         setState(phase && { ...phase, request });
@@ -62,8 +55,15 @@ export function useExport(): Export {
       showPhase(outcome === 'completed' ? { status: 'finished' } : undefined);
     } catch (error) {
       showPhase({ status: 'failed', errorCode: getErrorCode(error) });
-    } finally {
-      controller.abort();
+    }
+  }
+
+  function startExport(request: ExportRequest): void {
+    const isRunning = controllerRef.current?.signal.aborted === false;
+    if (!isRunning) {
+      const controller = new AbortController();
+      controllerRef.current = controller;
+      runExport(request, controller.signal).finally(() => controller.abort());
     }
   }
 
