@@ -6,7 +6,7 @@ export function getButton(page: Page, name: string | RegExp): Locator {
   return page.getByRole('button', { name, exact: true });
 }
 
-export function getProjectRow(page: Page, name: string): Locator {
+export function getProjectRow(page: Page, name: string | RegExp): Locator {
   return page.getByRole('button').filter({ has: page.getByText(name, { exact: true }) });
 }
 
@@ -65,7 +65,7 @@ export async function openProject(page: Page, name: string): Promise<void> {
 }
 
 /** Reveals the row's Rename, Duplicate and Delete buttons. */
-export async function swipeProjectRow(page: Page, name: string): Promise<void> {
+export async function swipeProjectRow(page: Page, name: string | RegExp): Promise<void> {
   const row = getProjectRow(page, name);
   await row.hover();
   const { x, y, width, height } = (await row.boundingBox())!;

@@ -23,7 +23,6 @@ export const projects = {
     'newer-format': 'Needs a newer Tunefinch',
   },
   retry: 'Retry',
-  open: 'Open',
   actions: { rename: 'Rename', duplicate: 'Duplicate', delete: 'Delete' },
   formatCopyName: (name: string): string => `${name} copy`,
   rename: {

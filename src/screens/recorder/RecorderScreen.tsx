@@ -14,19 +14,21 @@ import { PermissionGate } from './sections/PermissionGate';
 import { StorageGate } from './sections/StorageGate';
 import { TakeFailure } from './sections/TakeFailure';
 import { VideoRecorder } from './sections/VideoRecorder';
+import type { TakeState } from './take-recorder';
 
 export function RecorderScreen({ navigation, route }: RootScreenProps<'Recorder'>): ReactElement {
   const { kind } = route.params;
   const cameraRef = useRef<CameraHandle>(null);
   const recorder = useTakeRecorder(kind, cameraRef);
   const state = useStore(recorder.store);
-  const [isLeaveRequested, setIsLeaveRequested] = useState(false);
+  // The question closes by itself when the take leaves the state in which it was asked.
+  const [stateAtLeaveRequest, setStateAtLeaveRequest] = useState<TakeState>();
   const hasUnsavedTake = state.status === 'recording' || state.status === 'save-failed';
   const text = strings.recorder;
 
   // Cancel, Android's back button and the iOS back swipe all arrive here.
   usePreventRemove(hasUnsavedTake || state.status === 'saving', () =>
-    setIsLeaveRequested(hasUnsavedTake),
+    setStateAtLeaveRequest(state),
   );
 
   useEffect(() => {
@@ -51,11 +53,11 @@ export function RecorderScreen({ navigation, route }: RootScreenProps<'Recorder'
       onPress={() => navigation.replace('Recorder', { kind: 'audio' })}
     />
   );
-  const discardSheet = isLeaveRequested && hasUnsavedTake && (
+  const discardSheet = hasUnsavedTake && state === stateAtLeaveRequest && (
     <DiscardSheet
       isRecording={state.status === 'recording'}
       onDiscard={() => recorder.discardTake()}
-      onClose={() => setIsLeaveRequested(false)}
+      onClose={() => setStateAtLeaveRequest(undefined)}
     />
   );
 

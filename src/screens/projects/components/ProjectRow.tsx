@@ -2,8 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Lock from 'lucide-react-native/icons/lock';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, View, type AccessibilityActionEvent } from 'react-native';
-import { Pressable } from 'react-native-gesture-handler';
+import { ActivityIndicator, Pressable, View } from 'react-native';
 
 import { Icon } from '../../../components/Icon';
 import { ProjectThumbnail } from '../../../components/ProjectThumbnail';
@@ -54,49 +53,29 @@ export function ProjectRow({ project, isDuplicating, onCommand }: ProjectRowProp
     onCommand('menu', project);
   }
 
-  function openProject(): void {
-    onCommand('open', project);
-  }
-
-  function runAccessibilityAction({ nativeEvent: { actionName } }: AccessibilityActionEvent): void {
-    onCommand(actionName === 'activate' ? 'open' : (actionName as ProjectAction), project);
-  }
-
-  // The outer view is the accessible one, because this Pressable drops custom actions on iOS.
   return (
-    <View
-      accessible
+    <Pressable
       role="button"
       aria-label={status === 'failed' ? joinDetails(label, text.retry) : label}
-      accessibilityActions={[{ name: 'activate', label: text.open }, ...actions]}
-      onAccessibilityAction={runAccessibilityAction}
-      onAccessibilityTap={openProject}
+      accessibilityActions={actions}
+      className="flex-row items-center gap-3 bg-card py-2.5 pl-2.5 pr-3 active:bg-control"
+      onAccessibilityAction={event =>
+        onCommand(event.nativeEvent.actionName as ProjectAction, project)
+      }
+      onPress={() => onCommand('open', project)}
+      onLongPress={openMenu}
     >
-      <Pressable
-        accessible={false}
-        accessibilityRole="none"
-        importantForAccessibility="no"
-        onPress={openProject}
-        onLongPress={openMenu}
-      >
-        {({ pressed }) => (
-          <View
-            className={`flex-row items-center gap-3 p-2.5 ${pressed ? 'bg-control' : 'bg-card'}`}
-          >
-            <ProjectThumbnail project={project} />
-            <View className="flex-1 gap-0.5">
-              <Text variant="action" numberOfLines={2}>
-                {project.name}
-              </Text>
-              <Text variant="caption" color={DETAIL_COLORS[status]}>
-                {details}
-              </Text>
-            </View>
-            <StatusIndicator status={status} />
-          </View>
-        )}
-      </Pressable>
-    </View>
+      <ProjectThumbnail project={project} />
+      <View className="flex-1 gap-0.5">
+        <Text variant="action" numberOfLines={2}>
+          {project.name}
+        </Text>
+        <Text variant="caption" color={DETAIL_COLORS[status]}>
+          {details}
+        </Text>
+      </View>
+      <StatusIndicator status={status} />
+    </Pressable>
   );
 }
 

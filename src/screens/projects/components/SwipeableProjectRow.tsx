@@ -2,7 +2,7 @@ import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import { listActions, type ProjectAction } from '../project-actions';
+import { listActions, type CommandHandler, type ProjectAction } from '../project-actions';
 import { ProjectRow, type ProjectRowProps } from './ProjectRow';
 import { SwipeActions } from './SwipeActions';
 
@@ -37,6 +37,14 @@ function SwipeableRow({
     onCommand(action, project);
   }
 
+  const runRowCommand: CommandHandler = command => {
+    // A press on a revealed row is the end of its swipe, or the tap that closes it.
+    if (!isRevealed) {
+      setSwipedId(undefined);
+      onCommand(command, project);
+    }
+  };
+
   return (
     <View className="mx-4 mb-2.5 overflow-hidden rounded-xl bg-card">
       <Swipeable
@@ -53,7 +61,7 @@ function SwipeableRow({
         onSwipeableWillOpen={revealActions}
         onSwipeableClose={() => setIsRevealed(false)}
       >
-        <ProjectRow {...rowProps} />
+        <ProjectRow {...rowProps} onCommand={runRowCommand} />
       </Swipeable>
     </View>
   );

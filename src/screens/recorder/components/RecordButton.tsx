@@ -36,12 +36,20 @@ export function RecordButton({
   const text = strings.recorder;
   const action = isRecording ? text.stop : text.record;
 
+  function toggleRecording(): void {
+    if (isRecording) {
+      recorder.stopTake();
+    } else {
+      recorder.recordTake();
+    }
+  }
+
   return (
     <Pressable
       role="button"
       className={`items-center gap-2 active:opacity-70 ${canStart ? 'opacity-100' : 'opacity-40'}`}
       disabled={!isRecording && !(status === 'ready' && canStart)}
-      onPress={() => (isRecording ? recorder.stopTake() : recorder.recordTake())}
+      onPress={toggleRecording}
     >
       <View className="items-center justify-center" style={{ width: size, height: size }}>
         <DurationRing readings={readings} size={size} />

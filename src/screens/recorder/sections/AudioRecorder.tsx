@@ -1,8 +1,10 @@
+import MicVocal from 'lucide-react-native/icons/mic-vocal';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { Icon } from '../../../components/Icon';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
 import { strings } from '../../../i18n';
@@ -26,11 +28,14 @@ export function AudioRecorder({ recorder }: { recorder: TakeRecorder }): ReactEl
         <View className="grow items-center justify-center pb-4">
           <TakeTimer readings={readings} variant="timer" />
         </View>
-        <View className="mb-3 max-h-52 min-h-24 grow-[2] justify-center overflow-hidden rounded-2xl bg-canvas">
+        <View className="mb-3 max-h-52 min-h-36 grow-[2] justify-center overflow-hidden rounded-2xl bg-canvas">
           {status === 'ready' ? (
-            <Text color="muted" className="px-6 py-3 text-center">
-              {strings.recorder.tip}
-            </Text>
+            <View className="items-center gap-2 px-5 py-3">
+              <Icon icon={MicVocal} color="tuned" size={28} />
+              <Text color="muted" className="text-center">
+                {strings.recorder.tip}
+              </Text>
+            </View>
           ) : (
             <LiveWaveform readings={readings} />
           )}

@@ -8,7 +8,6 @@ interface DiscardSheetProps {
   /** Recording continues behind the question, so a stray tap costs nothing. */
   isRecording: boolean;
   onDiscard(): void;
-  /** Also called after `onDiscard`. */
   onClose(): void;
 }
 
@@ -16,17 +15,12 @@ export function DiscardSheet({ isRecording, onDiscard, onClose }: DiscardSheetPr
   const { confirmDiscard, notSaved, stillRecording } = strings.recorder;
   const { title, cancelLabel } = isRecording ? stillRecording : notSaved;
 
-  function discardAndClose(): void {
-    onDiscard();
-    onClose();
-  }
-
   return (
     <Sheet title={title} onClose={onClose}>
       <ConfirmNotice
         {...confirmDiscard}
         cancelLabel={cancelLabel}
-        onConfirm={discardAndClose}
+        onConfirm={onDiscard}
         onCancel={onClose}
       />
     </Sheet>
