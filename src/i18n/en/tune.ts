@@ -46,7 +46,7 @@ export const tune = {
   force: {
     title: 'Force to a pitch',
     formatMessage: (name: string, time: string): string =>
-      `You sang ${name} at ${time}. Blue notes are in your scale.`,
+      `You sang ${name} at ${time}. Your scale is shown in blue.`,
   },
   noNotes: {
     title: 'No singing found',

@@ -7,13 +7,14 @@ export const MAX_MONITOR_FONT_SCALE = 1.15;
 /** Below this window height, a full-size card would leave too little room for the controls. */
 export const MIN_REGULAR_WINDOW_HEIGHT = 700;
 
-const REGULAR_HEIGHTS = { dial: 112, meters: 64, besideVideo: 120, graph: 104 };
-const COMPACT_HEIGHTS = { dial: 84, meters: 60, besideVideo: 100, graph: 68 };
+/** `stackedDial` has its readouts below it, because a landscape video leaves no room beside it. */
+const REGULAR_HEIGHTS = { dial: 112, meters: 64, stackedDial: 120, graph: 104 };
+const COMPACT_HEIGHTS = { dial: 84, meters: 60, stackedDial: 100, graph: 68 };
 
 const MAX_PORTRAIT_ASPECT_RATIO = 0.9;
 
 /** Of the card's width. */
-const MAX_VIDEO_FRACTIONS = { besideGraph: 0.38, pitch: 0.6, meters: 0.52 };
+const MAX_VIDEO_FRACTIONS = { besideGraph: 0.38, aboveGraph: 0.6 };
 
 export interface MonitorOptions {
   /** `pitch` is the dial above the graph. */
@@ -48,16 +49,17 @@ export function computeMonitorLayout({
   const hasVideo = aspectRatio > 0;
   const hasGraph = content === 'pitch';
   const isVideoBesideGraph = hasVideo && hasGraph && aspectRatio < MAX_PORTRAIT_ASPECT_RATIO;
+  const isVideoAboveGraph = hasVideo && hasGraph && !isVideoBesideGraph;
 
   const graphHeight = hasGraph ? heights.graph : 0;
-  const contentHeight = hasGraph ? heights.dial : heights.meters;
-  const panelHeight = hasVideo && !isVideoBesideGraph ? heights.besideVideo : contentHeight;
+  const contentHeight = hasGraph || hasVideo ? heights.dial : heights.meters;
+  const panelHeight = isVideoAboveGraph ? heights.stackedDial : contentHeight;
   const videoWidth = isVideoBesideGraph
     ? Math.min(
         aspectRatio * (panelHeight + graphHeight),
         MAX_VIDEO_FRACTIONS.besideGraph * cardWidth,
       )
-    : Math.min(aspectRatio * panelHeight, MAX_VIDEO_FRACTIONS[content] * cardWidth);
+    : Math.min(aspectRatio * panelHeight, MAX_VIDEO_FRACTIONS.aboveGraph * cardWidth);
   const panelWidth = cardWidth - videoWidth;
   return { content, panelWidth, panelHeight, graphHeight, videoWidth, isVideoBesideGraph };
 }
