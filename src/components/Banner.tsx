@@ -24,7 +24,7 @@ export function Banner({
 }: BannerProps): ReactElement {
   return (
     <View
-      className={`flex-row items-center gap-2 rounded-xl py-2 pl-4 pr-2 ${TINT_CLASSES[tone]} ${className}`}
+      className={`flex-row items-center gap-2 rounded-xl py-2 pl-4 pr-3 ${TINT_CLASSES[tone]} ${className}`}
     >
       <View accessible role="alert" aria-live="polite" className="flex-1 gap-0.5">
         <Text variant="option" color={tone}>

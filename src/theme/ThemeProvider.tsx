@@ -16,9 +16,8 @@ function createInitialState(): AppearanceState {
   return { appearance: 'dark' };
 }
 
-const DARK_STORE = createStore<AppearanceState>(() => ({ appearance: 'dark' }));
-
-const AppearanceContext = createContext<StoreApi<AppearanceState>>(DARK_STORE);
+const AppearanceContext = createContext<StoreApi<AppearanceState>>(createStore(createInitialState));
+const ThemeNameContext = createContext<ThemeName>('dark');
 
 interface ThemeProviderProps {
   keyValueStore: KeyValueStore;
@@ -34,12 +33,19 @@ export function ThemeProvider({ keyValueStore, children }: ThemeProviderProps): 
       }),
     ),
   );
-  return <AppearanceContext value={store}>{children}</AppearanceContext>;
+  const { appearance } = useStore(store);
+  const systemThemeName = useColorScheme() === 'light' ? 'light' : 'dark';
+  const themeName = appearance === 'system' ? systemThemeName : appearance;
+  return (
+    <AppearanceContext value={store}>
+      <ThemeNameContext value={themeName}>{children}</ThemeNameContext>
+    </AppearanceContext>
+  );
 }
 
 /** Ignores the chosen appearance, for controls over a camera picture. Put a `ThemeScope` inside. */
 export function DarkThemeProvider({ children }: { children: ReactNode }): ReactElement {
-  return <AppearanceContext value={DARK_STORE}>{children}</AppearanceContext>;
+  return <ThemeNameContext value="dark">{children}</ThemeNameContext>;
 }
 
 export function useAppearance(): [Appearance, (appearance: Appearance) => void] {
@@ -48,9 +54,7 @@ export function useAppearance(): [Appearance, (appearance: Appearance) => void] 
 }
 
 export function useThemeName(): ThemeName {
-  const [appearance] = useAppearance();
-  const systemThemeName = useColorScheme() === 'light' ? 'light' : 'dark';
-  return appearance === 'system' ? systemThemeName : appearance;
+  return useContext(ThemeNameContext);
 }
 
 /** For SVG and animated styles. Other views use class names such as `bg-card`. */

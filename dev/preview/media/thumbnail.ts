@@ -13,7 +13,8 @@ export async function renderThumbnail(
   const video = document.createElement('video');
   try {
     await new Promise(resolve => {
-      video.onloadedmetadata = () => (video.currentTime = timeSec);
+      // A seek before the first frame is decoded can end with no frame to draw.
+      video.onloadeddata = () => (video.currentTime = timeSec);
       video.onseeked = resolve;
       video.onerror = resolve;
       video.src = getFileUrl(videoPath);

@@ -17,7 +17,7 @@ export const analysis = {
     },
   },
   detectedKey: 'Detected key',
-  lowConfidence: 'The key was hard to tell. Check it in the Editor.',
+  lowConfidence: 'Hard to tell. Check it in the Editor.',
   tooFewNotes: 'Too few different notes to tell the key. You can set it in the Editor.',
   formatHistogram: (shares: string): string => `Time spent on each note: ${shares}`,
   noteCount: 'Notes',

@@ -40,8 +40,7 @@ export const projects = {
   },
   confirmDelete: {
     title: 'Delete this project?',
-    message:
-      "Its take and edits will be gone for good. Originals in Photos or Files, and anything you exported, aren't touched.",
+    message: 'Its take and edits will be gone for good. Nothing in Photos or Files is touched.',
     confirmLabel: 'Delete project',
     cancelLabel: 'Keep it',
   },

@@ -7,7 +7,7 @@ export const recorder = {
   startingCamera: 'Starting the camera…',
   formatRemaining: (duration: string): string => `${duration} left`,
   formatStopsIn: (seconds: number): string => `Stops in ${seconds} s`,
-  tip: "Hold the phone a hand's length from your mouth. Use headphones for any backing track.",
+  tip: "Hold the phone about a hand's length from your mouth.",
   noLevel: '– dB',
   levels: { unknown: 'Input level', quiet: 'Too quiet', good: 'Good level', clipping: 'Too loud' },
   levelAdvice: {
@@ -31,7 +31,8 @@ export const recorder = {
   useOtherCamera: 'Try the other camera',
   saveFailed: {
     title: "Your take isn't saved yet",
-    formatMessage: (cause: string, advice: string): string => `It's still here. ${cause} ${advice}`,
+    formatMessage: (cause: string, advice: string): string =>
+      `${cause} ${advice} Nothing you sang is lost.`,
   },
   confirmDiscard: {
     title: 'Discard this take?',

@@ -6,7 +6,7 @@ export const settings = {
     title: 'Sample rates',
     rows: [
       { label: 'Recording', description: 'Audio takes are lossless', value: '48 kHz' },
-      { label: 'Tuning', description: 'Other rates become 48 kHz', value: '44.1 or 48 kHz' },
+      { label: 'Tuning', description: 'Others become 48\u00A0kHz', value: '44.1 or 48 kHz' },
       { label: 'Export', description: '24-bit WAV, or AAC', value: 'Same as tuning' },
     ],
   },
@@ -23,7 +23,7 @@ export const settings = {
   confirmDeleteAll: {
     title: 'Delete all projects?',
     message:
-      "Every take and edit in Tunefinch will be gone for good. Originals in Photos or Files, and anything you exported, aren't touched.",
+      'Every take and edit in Tunefinch will be gone for good. Nothing in Photos or Files is touched.',
     confirmLabel: 'Delete everything',
     cancelLabel: 'Keep them',
   },

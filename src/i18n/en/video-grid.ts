@@ -6,7 +6,7 @@ export const videoGrid = {
   browseFiles: 'Open Files',
   changeSelection: 'Change selection',
   change: 'Change',
-  limited: { title: 'Limited access', message: 'Tunefinch sees only the videos you selected.' },
+  limited: { title: 'Limited access', message: 'Only the videos you selected.' },
   selectionFailed: {
     title: "The selection didn't open.",
     message: "Change it in your phone's Settings instead.",

@@ -8,6 +8,7 @@ import { ErrorNotice } from '../../components/ErrorNotice';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { useProjectServices } from '../../context/app-context';
+import { useProjectSummary } from '../../context/useProjectSummary';
 import { strings } from '../../i18n';
 import type { RootScreenProps } from '../../navigation/routes';
 import type { AnalysisJob } from '../../projects/services';
@@ -21,12 +22,9 @@ const QUEUED_JOB: AnalysisJob = { status: 'running', stage: 'decoding', fraction
 
 export function AnalysisScreen({ navigation, route }: RootScreenProps<'Analysis'>): ReactElement {
   const { projectId, recordingEnd = 'stopped' } = route.params;
-  const { analyzer, library } = useProjectServices();
+  const { analyzer } = useProjectServices();
   const job = useStore(analyzer.store, jobs => jobs[projectId] ?? QUEUED_JOB);
-  const name = useStore(
-    library.store,
-    ({ projects }) => projects.find(project => project.id === projectId)?.name ?? '',
-  );
+  const name = useProjectSummary(projectId)?.name ?? '';
   const text = strings.analysis;
 
   function cancelAnalysis(): void {

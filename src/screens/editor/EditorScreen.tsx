@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 
 import { Button } from '../../components/Button';
 import { CenteredContent } from '../../components/CenteredContent';
@@ -8,6 +7,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Spinner } from '../../components/Spinner';
 import { useProjectServices } from '../../context/app-context';
+import { useProjectSummary } from '../../context/useProjectSummary';
 import { strings } from '../../i18n';
 import type { ErrorCode } from '../../native/errors';
 import type { RootScreenProps } from '../../navigation/routes';
@@ -20,12 +20,9 @@ const PERMANENT_ERROR_CODES: ErrorCode[] = ['corrupt-analysis', 'file-missing', 
 
 export function EditorScreen({ navigation, route }: RootScreenProps<'Editor'>): ReactElement {
   const { projectId } = route.params;
-  const { analyzer, library } = useProjectServices();
+  const { analyzer } = useProjectServices();
   const { state, retry } = useProjectLoader(projectId);
-  const name = useStore(
-    library.store,
-    ({ projects }) => projects.find(project => project.id === projectId)?.name ?? '',
-  );
+  const name = useProjectSummary(projectId)?.name ?? '';
 
   function analyzeProject(): void {
     analyzer.startAnalysis(projectId);

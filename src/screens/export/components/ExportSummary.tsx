@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 
 import type { ExportFormat } from '../../../audio/audio-engine';
 import { ProjectThumbnail } from '../../../components/ProjectThumbnail';
 import { Text } from '../../../components/Text';
-import { useProjectServices } from '../../../context/app-context';
+import { useProjectSummary } from '../../../context/useProjectSummary';
 import { strings } from '../../../i18n';
 import { formatBytes, formatDuration, formatKey, joinDetails } from '../../../i18n/format';
 import { useMusicalKey, useSession } from '../../editor/editor-context';
@@ -13,9 +12,7 @@ import { useMusicalKey, useSession } from '../../editor/editor-context';
 export function ExportSummary({ format }: { format: ExportFormat }): ReactElement {
   const { project, estimateExportBytes } = useSession();
   const musicalKey = useMusicalKey();
-  const summary = useStore(useProjectServices().library.store, ({ projects }) =>
-    projects.find(({ id }) => id === project.id),
-  );
+  const summary = useProjectSummary(project.id);
   const size = strings.exportSheet.formatSize(formatBytes(estimateExportBytes(format)));
 
   return (

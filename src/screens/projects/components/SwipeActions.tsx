@@ -7,7 +7,7 @@ import { Text } from '../../../components/Text';
 import { strings } from '../../../i18n';
 import { ACTION_ICONS, type ProjectAction } from '../project-actions';
 
-const ACTION_WIDTH = 72;
+const ACTION_WIDTH = 76;
 
 const ACTION_COLORS = {
   rename: { backgroundClass: 'bg-inactive', color: 'foreground' },

@@ -28,11 +28,11 @@ export function AudioRecorder({ recorder }: { recorder: TakeRecorder }): ReactEl
         <View className="grow items-center justify-center pb-4">
           <TakeTimer readings={readings} variant="timer" />
         </View>
-        <View className="mb-3 max-h-52 min-h-36 grow-[2] justify-center overflow-hidden rounded-2xl bg-canvas">
+        <View className="mb-3 h-32 max-h-52 grow-[2] justify-center overflow-hidden rounded-2xl bg-canvas">
           {status === 'ready' ? (
-            <View className="items-center gap-2 px-5 py-3">
+            <View className="items-center gap-1.5 px-4">
               <Icon icon={MicVocal} color="tuned" size={28} />
-              <Text color="muted" className="text-center">
+              <Text color="muted" className="max-w-64 text-center">
                 {strings.recorder.tip}
               </Text>
             </View>
