@@ -22,6 +22,6 @@ if(APPLE)
   target_link_options(engine_addon PRIVATE LINKER:-undefined,dynamic_lookup)
 endif()
 
-add_executable(stage_benchmark EXCLUDE_FROM_ALL bench/StageBenchmark.cpp)
+add_executable(stage_benchmark EXCLUDE_FROM_ALL ../bench/engine/StageBenchmark.cpp)
 target_link_libraries(stage_benchmark PRIVATE tunefinch_engine)
 target_compile_options(stage_benchmark PRIVATE -O2 -Wall -Wextra)

@@ -12,6 +12,7 @@ const VITE_ENV = { ...process.env, VITE_CONFIG_NATIVE_IGNORE_WARNING: 'true' };
 export interface PreviewServer {
   url: string;
   dataDirectory: string;
+  processId: number;
   stop(): Promise<void>;
 }
 
@@ -40,7 +41,12 @@ export async function startPreviewServer(previewDirectory: string): Promise<Prev
   for await (const line of createInterface(server.stdout)) {
     const url = /http:\S+/.exec(stripVTControlCharacters(line))?.[0];
     if (url) {
-      return { url, dataDirectory: getDataDirectory(previewDirectory), stop };
+      return {
+        url,
+        dataDirectory: getDataDirectory(previewDirectory),
+        processId: server.pid!,
+        stop,
+      };
     }
   }
   throw new Error('vite preview exited before it printed its URL');

@@ -16,9 +16,13 @@ async function chooseImport(page: Page, choice: string): Promise<void> {
   await getButton(page, choice).click();
 }
 
+export async function openFilePicker(page: Page): Promise<void> {
+  await chooseImport(page, 'Import file');
+}
+
 /** From Projects, to Analysis or a refusal. Without `path`, it picks the sample take. */
 export async function startFileImport(page: Page, phone: Phone, path?: string): Promise<void> {
-  await chooseImport(page, 'Import file');
+  await openFilePicker(page);
   await (path ? phone.pickFile(path) : phone.pickSampleTake());
 }
 
