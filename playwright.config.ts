@@ -9,14 +9,6 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'e2e', testIgnore: 'screenshots/**' },
     { name: 'screenshots', testDir: 'e2e/screenshots', testMatch: '*.ts' },
-    { name: 'bench', testDir: 'e2e/benchmarks', testMatch: '*.ts' },
-    // Hermes has no JIT.
-    {
-      name: 'bench-jitless',
-      testDir: 'e2e/benchmarks',
-      testMatch: 'frame-time.ts',
-      use: { launchOptions: { ...LAUNCH_OPTIONS, args: ['--js-flags=--jitless'] } },
-    },
   ],
   outputDir: join(PREVIEW_DIRECTORY, 'test-results'),
   globalSetup: './e2e/support/global-setup.ts',
