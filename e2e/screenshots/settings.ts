@@ -1,3 +1,4 @@
+import { expect } from '../support/fixtures';
 import { getButton, openVideoGrid, startFileImport } from '../support/projects';
 import { test } from '../support/screenshot-fixtures';
 
@@ -29,5 +30,5 @@ test('Unexpected error', async ({ page, phone, captureState, consoleErrors }) =>
   await openVideoGrid(page);
   await getButton(page, 'Back to Projects').waitFor();
   await captureState('unexpected-error');
-  consoleErrors.splice(0);
+  expect(consoleErrors.splice(0).join()).toContain('Invalid time value');
 });
