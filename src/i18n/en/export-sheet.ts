@@ -1,6 +1,6 @@
 export const exportSheet = {
   title: 'Export',
-  formatSize: (size: string): string => `about ${size}`,
+  formatSize: (size: string): string => `about\u00A0${size}`,
   format: 'Format',
   formats: { mp4: 'Video', m4a: 'M4A', wav: 'WAV' },
   photos: {

@@ -16,7 +16,7 @@ import { NoteBlocks } from './NoteBlocks';
 import { useTileSet } from './useTileSet';
 
 /** The notes and curves are clipped here, clear of the lanes' labels. */
-const LABEL_WIDTH = 32;
+const LABEL_WIDTH = 34;
 
 const PLAYHEAD_WIDTH = 2;
 

@@ -25,7 +25,7 @@ export const Lanes = memo(({ scale }: { scale: GraphScale }): ReactElement[] => 
       <View
         key={midi}
         testID={`lane-${midi}`}
-        className="absolute flex-row items-center border-y-[0.5px] border-canvas bg-foreground/5 pl-2"
+        className="absolute flex-row items-center border-y-[0.5px] border-canvas bg-foreground/5 pl-2.5"
         style={[getLaneFrame(midi, scale), { width }]}
       >
         <LaneLabel midi={midi} musicalKey={musicalKey} />

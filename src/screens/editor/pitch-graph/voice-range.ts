@@ -16,6 +16,12 @@ interface VoiceView {
   centerMidi?: number;
 }
 
+/** The nearest center that puts the graph's bottom edge between two lanes, so that it cuts no label. */
+function alignToLanes(centerMidi: number, visibleSemitones: number): number {
+  const bottomLaneOffset = (visibleSemitones - 1) / 2;
+  return Math.round(centerMidi - bottomLaneOffset) + bottomLaneOffset;
+}
+
 /** The pitch to center the graph on. `notes` must not be empty. */
 export function findVoiceCenter(
   notes: DetectedNote[],
@@ -42,5 +48,5 @@ export function findVoiceCenter(
   const isVoiceVisible =
     centerMidi !== undefined &&
     Math.max(highMidi - centerMidi, centerMidi - lowMidi) <= usableSemitones / 2;
-  return isVoiceVisible ? centerMidi : (lowMidi + highMidi) / 2;
+  return alignToLanes(isVoiceVisible ? centerMidi : (lowMidi + highMidi) / 2, visibleSemitones);
 }

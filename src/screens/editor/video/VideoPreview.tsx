@@ -49,7 +49,7 @@ function UnavailablePicture(): ReactElement {
       accessible
       role="img"
       aria-label={description}
-      className="flex-1 items-center justify-center gap-1.5 bg-control px-1"
+      className="flex-1 items-center justify-center gap-1.5 bg-control px-2"
     >
       <Icon icon={VideoOff} color="muted" size={22} />
       <Text variant="axis" className="text-center">

@@ -59,7 +59,7 @@ export function NotePanel({ commands }: { commands: NoteCommands }): ReactElemen
           onPress={() => revealNote(noteId + 1)}
         />
       </View>
-      <View className="flex-row items-center gap-2 px-3 py-2">
+      <View className="flex-row items-center gap-1 px-1.5 py-2 min-[360px]:gap-2 min-[360px]:px-3">
         <View className="flex-1">
           <NoteOverrideControl noteId={noteId} />
         </View>

@@ -1,5 +1,6 @@
-import { renderAsync, screen } from '@testing-library/react-native';
+import { act, renderAsync, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
+import { Dimensions } from 'react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
 import { App } from '../../../../../App';
@@ -10,7 +11,7 @@ import { seedProject } from '../../../../../dev/fakes/seed-project';
 import { pressControl } from '../../../../../dev/testing/controls';
 import { advanceFrames } from '../../../../../dev/testing/frames';
 import { openProject, renderEditor } from '../../../../../dev/testing/render-editor';
-import { MONITOR_SCALE } from '../PitchGraph';
+import { POINTS_PER_SEC } from '../PitchGraph';
 
 const FRAME_MS = 16;
 
@@ -58,6 +59,19 @@ it("draws a lane for each of the scale's notes", async () => {
   expect(octave).toEqual([57, 59, 60, 62, 64, 65, 67]);
 });
 
+it('draws the notes again after the window is resized', async () => {
+  await renderEditor();
+  await advanceFrames();
+  const window = Dimensions.get('window');
+
+  for (const height of [568, window.height]) {
+    await act(async () => Dimensions.set({ window: { ...window, height } }));
+  }
+  await advanceFrames();
+
+  expect(listIndexes('note-block-')).toContain(0);
+});
+
 describe('with a take of 240 s and 800 notes', () => {
   it('draws only the notes near the playhead', async () => {
     await playLongTake();
@@ -80,7 +94,7 @@ describe('with a take of 240 s and 800 notes', () => {
     await playFrames(device, 10);
 
     expect(getAnimatedStyle(screen.getByTestId('graph-content')).transform).toContainEqual({
-      translateX: expect.closeTo(-120.16 * MONITOR_SCALE.pointsPerSec),
+      translateX: expect.closeTo(-120.16 * POINTS_PER_SEC),
     });
   });
 
