@@ -1,5 +1,15 @@
 // Each layer may import only the layers before it.
-const LAYERS = ['native', 'audio', 'projects', 'i18n', 'theme', 'context', 'components', 'screens'];
+const LAYERS = [
+  'native',
+  'audio',
+  'projects',
+  'i18n',
+  'theme',
+  'context',
+  'hooks',
+  'components',
+  'screens',
+];
 
 const layerZones = LAYERS.slice(0, -1).map((layer, index) => ({
   target: `./src/${layer}`,

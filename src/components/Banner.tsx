@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { Text } from './Text';
 import { TINT_CLASSES, type Tone } from './tones';
 
@@ -22,11 +23,12 @@ export function Banner({
   className = '',
   children,
 }: BannerProps): ReactElement {
+  useAnnouncement(`${title} ${message}`);
   return (
     <View
       className={`flex-row items-center gap-2 rounded-xl py-2 pl-4 pr-3 ${TINT_CLASSES[tone]} ${className}`}
     >
-      <View accessible role="alert" aria-live="polite" className="flex-1 gap-0.5">
+      <View accessible role="alert" className="flex-1 gap-0.5">
         <Text variant="option" color={tone}>
           {title}
         </Text>

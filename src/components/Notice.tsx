@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { TINT_CLASSES, type Tone } from './tones';
@@ -17,9 +18,10 @@ interface NoticeProps {
 
 /** The body of an empty, denied, failed or finished state. */
 export function Notice({ icon, tone, title, message, children }: NoticeProps): ReactElement {
+  useAnnouncement(`${title} ${message}`);
   return (
     <View className="gap-2">
-      <View accessible role="alert" aria-live="polite" className="items-center gap-2 px-2 py-4">
+      <View accessible role="alert" className="items-center gap-2 px-2 py-4">
         <View
           className={`mb-2 h-16 w-16 items-center justify-center rounded-full ${TINT_CLASSES[tone]}`}
         >

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useDevice } from '../context/app-context';
 import { strings } from '../i18n';
 import { Button } from './Button';
-import { Text } from './Text';
+import { ErrorText } from './ErrorText';
 
 /** Opens the app's page in the system settings. */
 export function OpenSettingsButton(): ReactElement {
@@ -16,9 +16,7 @@ export function OpenSettingsButton(): ReactElement {
         onPress={() => permissions.openSettings().catch(() => setHasFailed(true))}
       />
       {hasFailed && (
-        <Text role="alert" variant="caption" color="error" className="text-center">
-          {strings.common.openSettingsFailed}
-        </Text>
+        <ErrorText message={strings.common.openSettingsFailed} className="text-center" />
       )}
     </>
   );

@@ -6,6 +6,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { useAndroidBack } from '../hooks/useAndroidBack';
 import { strings } from '../i18n';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -17,7 +18,7 @@ const MIN_EDGE_PADDING = 16;
 
 export interface SheetProps {
   title: string;
-  /** Called by the close button, a tap on the backdrop and a drag down on the header. */
+  /** Called by the close button, the backdrop, a drag down on the header and Android's back button. */
   onClose(): void;
   /** Scrolls if it overflows, with 12 pt between the children. */
   children: ReactNode;
@@ -31,6 +32,7 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactEl
   const offset = useSharedValue(ENTRY_OFFSET);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.value }] }));
 
+  useAndroidBack(onClose);
   useEffect(() => {
     offset.value = withTiming(0);
   }, [offset]);

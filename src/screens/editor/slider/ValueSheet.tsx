@@ -52,8 +52,6 @@ export function ValueSheet({ name, onClose }: ValueSheetProps): ReactElement {
   return (
     <ModalSheet title={text.sliders[name]} footer={footer} onClose={onClose}>
       <TextField
-        autoFocus
-        selectTextOnFocus
         autoCorrect={false}
         label={text.formatValueLabel(formatRange(spec))}
         errorMessage={fieldState.error?.message}

@@ -9,8 +9,6 @@ export function RenameForm({ form }: { form: RenameFormState }): ReactElement {
   return (
     <>
       <TextField
-        autoFocus
-        selectTextOnFocus
         label={strings.projects.rename.label}
         errorMessage={form.errorMessage}
         returnKeyType="done"
