@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { SungNote, TakeScore } from '../dev/synthesis/voice';
-import { DEGREES_PER_CENT } from '../src/screens/editor/monitor/dial-geometry';
+import { DEGREES_PER_CENT } from '../src/screens/editor/sections/monitor/dial-geometry';
 import {
   dragControl,
   getSlider,

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { Device } from '../src/native/device';
-import { MAX_DRIFT_SEC } from '../src/screens/editor/video/video-sync';
+import { MAX_DRIFT_SEC } from '../src/screens/editor/components/video/video-sync';
 import { getSlider, seekToFraction, startPlayback } from './support/editor';
 import { expect, test } from './support/fixtures';
 import { getButton, importVideo } from './support/projects';

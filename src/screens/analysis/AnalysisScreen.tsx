@@ -8,7 +8,7 @@ import { ErrorNotice } from '../../components/ErrorNotice';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { useProjectServices } from '../../context/app-context';
-import { useProjectSummary } from '../../context/useProjectSummary';
+import { useProjectSummary } from '../../hooks/useProjectSummary';
 import { strings } from '../../i18n';
 import type { RootScreenProps } from '../../navigation/routes';
 import type { AnalysisJob } from '../../projects/services';

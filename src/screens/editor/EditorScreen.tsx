@@ -7,7 +7,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Spinner } from '../../components/Spinner';
 import { useProjectServices } from '../../context/app-context';
-import { useProjectSummary } from '../../context/useProjectSummary';
+import { useProjectSummary } from '../../hooks/useProjectSummary';
 import { strings } from '../../i18n';
 import type { ErrorCode } from '../../native/errors';
 import type { RootScreenProps } from '../../navigation/routes';

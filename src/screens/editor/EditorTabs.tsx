@@ -5,15 +5,15 @@ import { View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { Screen } from '../../components/Screen';
-import { EditorHeader } from './components/EditorHeader';
-import { TabBar } from './components/TabBar';
 import { useSession } from './editor-context';
-import { MixTab } from './mix/MixTab';
-import { Monitor } from './monitor/Monitor';
-import { ScrollOffsetContext } from './monitor/scroll-offset-context';
 import type { EditorTabRoutes } from './routes';
-import { Transport } from './transport/Transport';
-import { TuneTab } from './tune/TuneTab';
+import { EditorHeader } from './sections/EditorHeader';
+import { MixTab } from './sections/mix/MixTab';
+import { Monitor } from './sections/monitor/Monitor';
+import { ScrollOffsetContext } from './sections/monitor/scroll-offset-context';
+import { TabBar } from './sections/TabBar';
+import { Transport } from './sections/transport/Transport';
+import { TuneTab } from './sections/tune/TuneTab';
 
 const Tabs = createBottomTabNavigator<EditorTabRoutes>();
 

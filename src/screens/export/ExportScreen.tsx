@@ -10,10 +10,10 @@ import { Text } from '../../components/Text';
 import { strings } from '../../i18n';
 import { useSession } from '../editor/editor-context';
 import { useEditorNavigation } from '../editor/routes';
-import { EXPORT_FORMATS, ExportChoices } from './components/ExportChoices';
-import { ExportStatus } from './components/ExportStatus';
 import { ExportSummary } from './components/ExportSummary';
 import { useExport } from './hooks/useExport';
+import { EXPORT_FORMATS, ExportChoices } from './sections/ExportChoices';
+import { ExportStatus } from './sections/ExportStatus';
 
 export function ExportScreen(): ReactElement {
   const { goBack } = useEditorNavigation();

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { ImportStatus } from '../../components/media-import/ImportStatus';
-import { useMediaImport } from '../../components/media-import/useMediaImport';
+import { ImportStatus } from '../../components/ImportStatus';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
+import { useMediaImport } from '../../hooks/useMediaImport';
 import { strings } from '../../i18n';
 import type { RootScreenProps } from '../../navigation/routes';
-import { ImportChoices } from './components/ImportChoices';
-import { RecordChoices } from './components/RecordChoices';
+import { ImportChoices } from './sections/ImportChoices';
+import { RecordChoices } from './sections/RecordChoices';
 
 export function NewProjectScreen({
   navigation,

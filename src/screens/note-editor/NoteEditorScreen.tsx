@@ -6,13 +6,13 @@ import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
 import { strings } from '../../i18n';
 import { formatKey, joinDetails } from '../../i18n/format';
-import { EditorHeader } from '../editor/components/EditorHeader';
 import { useMusicalKey, useSession, useSettings } from '../editor/editor-context';
-import { Transport } from '../editor/transport/Transport';
-import { EditableGraph } from './components/EditableGraph';
-import { NotePanel } from './components/NotePanel';
+import { EditorHeader } from '../editor/sections/EditorHeader';
+import { Transport } from '../editor/sections/transport/Transport';
 import { useNoteCommands } from './hooks/useNoteCommands';
 import { useViewport } from './hooks/useViewport';
+import { EditableGraph } from './sections/EditableGraph';
+import { NotePanel } from './sections/NotePanel';
 
 /** A narrower window's header cannot fit both the key and the edit count. */
 const MIN_FULL_DETAIL_WIDTH = 360;

@@ -1,8 +1,8 @@
 import { minBy } from 'es-toolkit/array';
 
 import type { DetectedNote } from '../../native/audio-module';
-import type { GraphScale } from '../editor/pitch-graph/graph-geometry';
-import { findNotesInRange, getDistanceSec } from '../editor/pitch-graph/note-search';
+import type { GraphScale } from '../editor/components/pitch-graph/graph-geometry';
+import { findNotesInRange, getDistanceSec } from '../editor/components/pitch-graph/note-search';
 
 /** In points from a note's center line: half of a touch target. */
 const TOUCH_RADIUS = 22;

@@ -1,5 +1,5 @@
-import { MIN_REGULAR_WINDOW_HEIGHT } from '../editor/monitor/monitor-layout';
-import type { GraphScale } from '../editor/pitch-graph/graph-geometry';
+import type { GraphScale } from '../editor/components/pitch-graph/graph-geometry';
+import { MIN_REGULAR_WINDOW_HEIGHT } from '../editor/sections/monitor/monitor-layout';
 
 /** The scale at zoom level 0: about one phrase across a phone. */
 export const NOTE_EDITOR_SCALE: GraphScale = { pointsPerSec: 90, pointsPerSemitone: 30 };

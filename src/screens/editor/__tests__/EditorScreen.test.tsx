@@ -6,7 +6,7 @@ import { seedProject } from '../../../../dev/fakes/seed-project';
 import { adjustControl, pressControl } from '../../../../dev/testing/controls';
 import { renderApp } from '../../../../dev/testing/render-app';
 import { openProject, renderEditor } from '../../../../dev/testing/render-editor';
-import { WAVEFORM_MARGIN } from '../transport/useScrubGesture';
+import { WAVEFORM_MARGIN } from '../sections/transport/useScrubGesture';
 import { dragHorizontally, setTouchWidth } from './editor-steps';
 
 jest.useFakeTimers();

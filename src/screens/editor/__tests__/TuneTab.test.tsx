@@ -5,7 +5,7 @@ import { createFakeNotes } from '../../../../dev/fakes/fake-analysis';
 import { createFakeAudio } from '../../../../dev/fakes/fake-media';
 import { adjustControl, pressControl } from '../../../../dev/testing/controls';
 import { renderEditor } from '../../../../dev/testing/render-editor';
-import { THUMB_INSET } from '../slider/useSliderGesture';
+import { THUMB_INSET } from '../components/slider/useSliderGesture';
 import { dragHorizontally, getSlider, setTouchWidth, typeSliderValue } from './editor-steps';
 
 jest.useFakeTimers();

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { ExportFormat } from '../../../audio/audio-engine';
 import { ProjectThumbnail } from '../../../components/ProjectThumbnail';
 import { Text } from '../../../components/Text';
-import { useProjectSummary } from '../../../context/useProjectSummary';
+import { useProjectSummary } from '../../../hooks/useProjectSummary';
 import { strings } from '../../../i18n';
 import { formatBytes, formatDuration, formatKey, joinDetails } from '../../../i18n/format';
 import { useMusicalKey, useSession } from '../../editor/editor-context';

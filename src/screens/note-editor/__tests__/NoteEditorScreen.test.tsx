@@ -6,7 +6,7 @@ import { pressControl } from '../../../../dev/testing/controls';
 import { advanceFrames } from '../../../../dev/testing/frames';
 import { renderEditor } from '../../../../dev/testing/render-editor';
 import type { ProjectSession } from '../../../projects/services';
-import { MAX_STRIP_HEIGHT, TILE_WIDTH } from '../../editor/pitch-graph/curve-path';
+import { MAX_STRIP_HEIGHT, TILE_WIDTH } from '../../editor/components/pitch-graph/curve-path';
 import type { GraphPoint } from '../note-touch';
 import { NOTE_EDITOR_SCALE } from '../zoom-levels';
 

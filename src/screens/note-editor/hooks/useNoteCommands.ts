@@ -4,10 +4,10 @@ import { createStore } from 'zustand';
 
 import { useDevice } from '../../../context/app-context';
 import type { ReadonlyStore } from '../../../projects/services';
+import { getNoteMidi } from '../../editor/components/pitch-graph/note-pitch';
+import { findNearestNote } from '../../editor/components/pitch-graph/note-search';
 import { useNoteTargets, usePlayback, useSession } from '../../editor/editor-context';
 import { getForceRange } from '../../editor/force-range';
-import { getNoteMidi } from '../../editor/pitch-graph/note-pitch';
-import { findNearestNote } from '../../editor/pitch-graph/note-search';
 import type { GraphPoint } from '../note-touch';
 import type { MovableViewport } from './useViewport';
 

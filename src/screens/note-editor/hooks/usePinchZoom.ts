@@ -2,8 +2,8 @@ import { usePinchGesture, type PinchGesture } from 'react-native-gesture-handler
 import { clamp } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { getZoomedScale, getZoomFactor } from '../../editor/components/pitch-graph/graph-geometry';
 import { usePlayback } from '../../editor/editor-context';
-import { getZoomedScale, getZoomFactor } from '../../editor/pitch-graph/graph-geometry';
 import { MAX_ZOOM_LEVEL, MIN_ZOOM_LEVEL } from '../zoom-levels';
 import type { MovableViewport } from './useViewport';
 

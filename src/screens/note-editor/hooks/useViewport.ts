@@ -10,13 +10,13 @@ import {
 
 import { SEMITONES_PER_OCTAVE } from '../../../audio/scales';
 import type { AnalysisResult } from '../../../native/audio-module';
-import { usePlayback, useSession } from '../../editor/editor-context';
 import {
   getZoomedScale,
   type GraphScale,
   type GraphViewport,
-} from '../../editor/pitch-graph/graph-geometry';
-import { useVoiceCenter } from '../../editor/pitch-graph/useVoiceCenter';
+} from '../../editor/components/pitch-graph/graph-geometry';
+import { useVoiceCenter } from '../../editor/components/pitch-graph/useVoiceCenter';
+import { usePlayback, useSession } from '../../editor/editor-context';
 import type { GraphPoint } from '../note-touch';
 import { getInitialZoomLevel, NOTE_EDITOR_SCALE } from '../zoom-levels';
 

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 
 import { Notice } from '../../../components/Notice';
 import { OpenSettingsButton } from '../../../components/OpenSettingsButton';
-import { usePermission } from '../../../components/usePermission';
+import { usePermission } from '../../../hooks/usePermission';
 import { strings } from '../../../i18n';
 import { NoticeScreen } from '../components/NoticeScreen';
 

@@ -1,0 +1,54 @@
+import { range } from 'es-toolkit/math';
+import { memo, type ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import {
+  getScalePitchClasses,
+  SEMITONES_PER_OCTAVE,
+  type MusicalKey,
+} from '../../../../audio/scales';
+import { Text } from '../../../../components/Text';
+import { formatNote } from '../../../../i18n/format';
+import { useMusicalKey, usePlaybackState } from '../../editor-context';
+import { getLaneFrame, type GraphScale } from './graph-geometry';
+
+/** C1 to C7: the tracked range, and the octave by which Force can leave it. */
+const LANE_PITCHES = range(24, 97);
+
+/** Lanes are wider than the screen, so that they still cross it while a pinch shrinks them. */
+const LANE_WIDTH_FACTOR = 2;
+
+/** One labeled band for each note of the scale. */
+export const Lanes = memo(({ scale }: { scale: GraphScale }): ReactElement[] => {
+  const musicalKey = useMusicalKey();
+  const width = useWindowDimensions().width * LANE_WIDTH_FACTOR;
+  const pitchClasses = getScalePitchClasses(musicalKey);
+
+  return LANE_PITCHES.filter(midi => pitchClasses.includes(midi % SEMITONES_PER_OCTAVE)).map(
+    midi => (
+      <View
+        key={midi}
+        testID={`lane-${midi}`}
+        className="absolute flex-row items-center border-y-[0.5px] border-canvas bg-foreground/5 pl-2.5"
+        style={[getLaneFrame(midi, scale), { width }]}
+      >
+        <LaneLabel midi={midi} musicalKey={musicalKey} />
+      </View>
+    ),
+  );
+});
+
+function LaneLabel({ midi, musicalKey }: { midi: number; musicalKey: MusicalKey }): ReactElement {
+  const isCurrent = usePlaybackState(({ readout }) => readout.pitch?.targetMidi === midi);
+  return (
+    // The fixed line can be higher than its lane. Scaled text would overlap the next label.
+    <Text
+      variant="axis"
+      color={isCurrent ? 'foreground' : 'muted'}
+      allowFontScaling={false}
+      className="h-4 leading-4"
+    >
+      {formatNote(midi, musicalKey)}
+    </Text>
+  );
+}
