@@ -207,3 +207,13 @@ test('deleteAllProjects leaves no row and no file', async () => {
 
   expect([getRows(app), device.disk.findFiles('/')]).toEqual([[], []]);
 });
+
+test('deleteAllProjects keeps only the project that the disk refuses to remove', async () => {
+  const { app, device, projectId } = await launchWithProject();
+  await createProject(app);
+  device.faults.failWhen(({ name, target }) => name === 'movePath' && target.includes(projectId));
+
+  await expect(app.library.deleteAllProjects()).rejects.toThrow('[io-failed]');
+
+  expect(getRows(app).map(row => row.id)).toEqual([projectId]);
+});

@@ -106,18 +106,23 @@ export class ProjectRepository {
     });
   }
 
-  /** Renames each directory first, because an interrupted deletion would leave half a project. */
   removeProjects(projectIds: string[]): Promise<void> {
     return this.changeProjects(projectIds, async () => {
-      for (const id of projectIds) {
-        const path = this.layout.getEntryPath(id, 'project');
-        const partialPath = this.layout.getEntryPath(id, 'partial');
-        if (await this.fileStore.hasPath(path)) {
-          await this.fileStore.movePath(path, partialPath);
-          await ignoreFailure(this.fileStore.deletePath(partialPath));
-        }
-      }
+      const removals = projectIds.map(id => this.removeDirectory(id));
+      // A failure must not release the mutex while other removals are running.
+      await Promise.allSettled(removals);
+      await Promise.all(removals);
     });
+  }
+
+  /** Renames the directory first, because an interrupted deletion would leave half a project. */
+  private async removeDirectory(projectId: string): Promise<void> {
+    const path = this.layout.getEntryPath(projectId, 'project');
+    const partialPath = this.layout.getEntryPath(projectId, 'partial');
+    if (await this.fileStore.hasPath(path)) {
+      await this.fileStore.movePath(path, partialPath);
+      await ignoreFailure(this.fileStore.deletePath(partialPath));
+    }
   }
 
   private runExclusive<Result>(work: () => Promise<Result>): Promise<Result> {
