@@ -13,5 +13,5 @@ for platform in android ios; do
   react-native bundle --platform $platform --entry-file index.js --dev false --minify false \
     --bundle-output $bundle.js --sourcemap-output $bundle.map
   tsx dev/checks/check-bundle-sources.ts $bundle.map
-  $hermesc -O -w -emit-binary -out $bundle.hbc $bundle.js
+  $hermesc -O -w -emit-binary -output-source-map -out $bundle.hbc $bundle.js
 done
