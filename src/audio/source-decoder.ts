@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import { memoize } from 'es-toolkit/function';
+import { memoize } from 'es-toolkit/function/memoize';
 
 import { AppError, getErrorCode } from '../native/errors';
 import type { SourceInfo, SourcePaths, TaskOptions } from './audio-engine';

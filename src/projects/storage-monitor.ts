@@ -1,4 +1,4 @@
-import { sum } from 'es-toolkit/math';
+import { sum } from 'es-toolkit/math/sum';
 
 import { MAX_DURATION_SEC } from '../audio/limits';
 import type { MediaKind } from '../native/document-picker';

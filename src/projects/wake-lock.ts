@@ -1,4 +1,4 @@
-import { once } from 'es-toolkit/function';
+import { once } from 'es-toolkit/function/once';
 
 import type { MediaPlatform } from '../native/audio-module';
 

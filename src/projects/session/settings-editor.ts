@@ -1,4 +1,4 @@
-import { omit } from 'es-toolkit/object';
+import { omit } from 'es-toolkit/object/omit';
 
 import { mixSettingsSchema, noteEditSchema, tuneSettingsSchema } from '../../audio/settings';
 import type { ProjectSession } from '../services';

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { MIN_RELIABLE_CONFIDENCE } from '../../audio/limits';
 import type { AnalysisResult, DetectedNote } from '../../native/audio-module';

@@ -1,4 +1,4 @@
-import { minBy } from 'es-toolkit/array';
+import { minBy } from 'es-toolkit/array/minBy';
 
 import type { DetectedNote } from '../../native/audio-module';
 import type { GraphScale } from '../editor/components/pitch-graph/graph-geometry';

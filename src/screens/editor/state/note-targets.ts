@@ -1,4 +1,4 @@
-import { throttle } from 'es-toolkit/function';
+import { throttle } from 'es-toolkit/function/throttle';
 import { createStore } from 'zustand';
 import { shallow } from 'zustand/shallow';
 

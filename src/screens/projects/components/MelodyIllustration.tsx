@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Svg, { G, Polyline, Rect } from 'react-native-svg';

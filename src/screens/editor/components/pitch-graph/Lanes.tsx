@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 import { memo, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 
 import type { PitchCurve, TimeRange } from '../../../../native/audio-module';
 import type { GraphScale } from './graph-geometry';

@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import type { DetectedNote, NoteTarget } from '../../../../native/audio-module';
 import { findNearestNote, findNotesInRange, getDistanceSec } from './note-search';

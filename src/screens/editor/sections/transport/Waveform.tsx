@@ -1,5 +1,5 @@
-import { chunk } from 'es-toolkit/array';
-import { mean } from 'es-toolkit/math';
+import { chunk } from 'es-toolkit/array/chunk';
+import { mean } from 'es-toolkit/math/mean';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
