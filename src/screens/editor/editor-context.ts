@@ -51,6 +51,13 @@ export function useNoteTargets(): NoteTarget[] {
   return useStore(useOpenProject().noteTargets);
 }
 
+export function useNoteTargetStore(): NoteTargetStore {
+  return useOpenProject().noteTargets;
+}
+
 export function useNoteTarget(noteId: number): NoteTarget {
-  return useStore(useOpenProject().noteTargets, targets => targets[noteId]);
+  return useStore(
+    useNoteTargetStore(),
+    useShallow(targets => targets[noteId]),
+  );
 }

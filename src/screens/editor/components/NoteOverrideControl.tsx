@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { strings } from '../../../i18n';
-import { useNoteTarget, useSession, useSettings } from '../editor-context';
+import { useNoteTargetStore, useSession, useSettings } from '../editor-context';
 
 const OVERRIDES = ['auto', 'bypass', 'force'] as const;
 
@@ -14,11 +14,12 @@ interface NoteOverrideControlProps {
 
 export function NoteOverrideControl({ noteId, onForce }: NoteOverrideControlProps): ReactElement {
   const { setNoteEdit } = useSession();
-  const { targetMidi } = useNoteTarget(noteId);
+  const targetStore = useNoteTargetStore();
   const edit = useSettings(({ noteEdits }) => noteEdits[noteId]);
 
   function selectOverride(override: (typeof OVERRIDES)[number]): void {
     if (override === 'force') {
+      const { targetMidi } = targetStore.getState()[noteId];
       setNoteEdit(noteId, edit?.override === 'force' ? edit : { override, forcedMidi: targetMidi });
       onForce?.();
     } else {

@@ -10,27 +10,12 @@ import type { ProjectSession, ReadonlyStore } from '../../../projects/services';
 /** Each fetch converts every note, which is too much work for each frame of a drag. */
 const FETCH_INTERVAL_MS = 100;
 
-/** Indexed by note id. An unchanged target keeps its identity, and so does an unchanged list. */
+/** Indexed by note id. */
 export type NoteTargetStore = ReadonlyStore<NoteTarget[]>;
 
 function getTargetInputs({ tune, noteEdits }: Settings): unknown[] {
   const { key, scale, referenceHz, matchVoice, offKeyMode, correctionAmount } = tune;
   return [key, scale, referenceHz, matchVoice, offKeyMode, correctionAmount, noteEdits];
-}
-
-function isSameTarget(first: NoteTarget, second: NoteTarget): boolean {
-  return (
-    first.targetMidi === second.targetMidi &&
-    first.deviationCents === second.deviationCents &&
-    first.isPulled === second.isPulled
-  );
-}
-
-function shareUnchangedTargets(previous: NoteTarget[], next: NoteTarget[]): NoteTarget[] {
-  const targets = next.map((target, noteId) =>
-    isSameTarget(previous[noteId], target) ? previous[noteId] : target,
-  );
-  return targets.every((target, noteId) => target === previous[noteId]) ? previous : targets;
 }
 
 /** Follows the engine's note targets until `signal` aborts. */
@@ -44,7 +29,7 @@ export async function createNoteTargetStore(
   async function fetchTargets(): Promise<void> {
     const targets = await session.player.getNoteTargets();
     if (!signal.aborted) {
-      store.setState(previous => shareUnchangedTargets(previous, targets), true);
+      store.setState(targets, true);
     }
   }
 

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { Easing, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 
-import { useNoteTargets, usePlayback, useSession } from '../../editor-context';
+import { useNoteTargetStore, usePlayback, useSession } from '../../editor-context';
 import { findVoiceCenter } from './voice-range';
 
 /** It starts at full speed, so that a run of new targets does not stall it. */
@@ -14,9 +14,9 @@ export function useVoiceCenter(
 ): SharedValue<number> {
   const { notes } = useSession().analysis;
   const { store } = usePlayback();
-  const targets = useNoteTargets();
+  const targetStore = useNoteTargetStore();
   const centerMidi = useSharedValue(() =>
-    findVoiceCenter(notes, targets, {
+    findVoiceCenter(notes, targetStore.getState(), {
       positionSec: store.getState().readout.positionSec,
       visibleSemitones,
     }),
@@ -30,7 +30,7 @@ export function useVoiceCenter(
 
     function followVoice(): void {
       const { positionSec } = store.getState().readout;
-      const nextMidi = findVoiceCenter(notes, targets, {
+      const nextMidi = findVoiceCenter(notes, targetStore.getState(), {
         positionSec,
         visibleSemitones,
         centerMidi: destinationMidi,
@@ -42,8 +42,9 @@ export function useVoiceCenter(
     }
 
     followVoice();
-    return store.subscribe(followVoice);
-  }, [centerMidi, isFollowing, notes, store, targets, visibleSemitones]);
+    const subscriptions = [store.subscribe(followVoice), targetStore.subscribe(followVoice)];
+    return () => subscriptions.forEach(unsubscribe => unsubscribe());
+  }, [centerMidi, isFollowing, notes, store, targetStore, visibleSemitones]);
 
   return centerMidi;
 }

@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useRef, useState, type ReactElement } from 'react';
+import { memo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type FlatList } from 'react-native';
 import Animated, { useAnimatedScrollHandler } from 'react-native-reanimated';
 
@@ -18,6 +18,14 @@ import { NOTE_ROW_HEIGHT, NoteRow } from './NoteRow';
 
 /** In screens. Every mounted row subscribes to playback and to the settings. */
 const RENDER_WINDOW_SIZE = 5;
+
+/** Memoized, because the list renders again whenever its header's height changes. */
+const TuneControls = memo((): ReactElement => (
+  <View className="gap-3">
+    <BasicSection />
+    <ExpertSection />
+  </View>
+));
 
 /** The controls are the header of the virtualized note list, so that both scroll as one. */
 export function TuneList(): ReactElement {
@@ -47,10 +55,7 @@ export function TuneList(): ReactElement {
       style={{ paddingTop: graphHeight }}
       onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}
     >
-      <View className="gap-3">
-        <BasicSection />
-        <ExpertSection />
-      </View>
+      <TuneControls />
       {isExpert && (
         <SectionHeader title={joinDetails(text.title, String(notes.length))}>
           <TextButton label={text.goToCurrent} onPress={scrollToPlayhead} />
