@@ -52,6 +52,18 @@ module.exports = {
       },
     },
     {
+      files: ['src/**'],
+      rules: {
+        'no-restricted-syntax': [
+          'error',
+          {
+            selector: 'ImportDeclaration[source.value=/^es-toolkit(.[a-z]+)?$/]',
+            message: 'Metro does not tree-shake. Import one function, as in es-toolkit/math/clamp.',
+          },
+        ],
+      },
+    },
+    {
       files: ['**/__tests__/**', 'e2e/**'],
       rules: {
         '@typescript-eslint/explicit-function-return-type': 'off',
