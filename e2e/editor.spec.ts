@@ -258,3 +258,13 @@ test('restores a hall reverb at 35 % after a force quit', async ({ page, phone, 
   await expect(page.getByRole('radio', { name: 'Hall', exact: true })).toBeChecked();
   await expect(getSlider(page, 'Reverb mix')).toHaveAttribute('aria-valuetext', '35%');
 });
+
+test("gives a slider's value and its track 44 pt each", async ({ page, phone }) => {
+  await phone.launchApp();
+  await importTake(page, phone);
+
+  const button = (await getButton(page, 'Type a value for Retune Speed').boundingBox())!;
+  const track = (await getSlider(page, 'Retune Speed').boundingBox())!;
+
+  expect([button.height, track.y - button.y, track.height]).toEqual([44, 44, 44]);
+});

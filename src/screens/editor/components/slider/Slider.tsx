@@ -24,15 +24,15 @@ export function Slider({ name, shortLabel, getHint }: SliderProps): ReactElement
 
   return (
     <View>
-      <View className="-mb-3.5 flex-row items-center pl-4">
-        <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2 py-2">
+      <View className="flex-row items-end pl-4">
+        <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2 pb-1.5 pt-2">
           <Text variant="label">{shortLabel ?? label}</Text>
           {getHint && <HintText name={name} getHint={getHint} />}
         </View>
         <Pressable
           role="button"
           aria-label={strings.controls.formatEditValue(label)}
-          className="min-h-11 min-w-14 items-end justify-center pr-4 active:opacity-60"
+          className="min-h-11 min-w-14 items-end justify-end pb-1.5 pr-4 active:opacity-60"
           onPress={() => setIsSheetOpen(true)}
         >
           <ValueText name={name} />

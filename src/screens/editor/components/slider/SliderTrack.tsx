@@ -61,6 +61,8 @@ function FilledTrack({ name, isPressed }: { name: SliderName; isPressed: boolean
 const styles = StyleSheet.create({
   track: {
     height: 44,
+    // Draws the track nearer to its label than to the next row.
+    paddingBottom: 10,
     flexDirection: 'row',
     alignItems: 'center',
     marginHorizontal: THUMB_INSET - THUMB_SIZE / 2,
