@@ -176,6 +176,34 @@ describe('dragging a note', () => {
     expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
   });
 
+  async function holdNoteAt(midi: number) {
+    const gesture = createGestureController('graph-drag');
+    const [start, end] = [SECOND_NOTE, { ...SECOND_NOTE, midi }].map(locatePoint);
+    await act(async () => {
+      gesture.begin(start);
+      gesture.activate(end);
+      gesture.update(end);
+    });
+  }
+
+  it('changes nothing if a second finger starts a pinch', async () => {
+    const { getTuneParams } = await renderNoteEditor();
+    await holdNoteAt(62);
+
+    await pinchGraph(2);
+
+    expect(getTuneParams().forcedNotes).toEqual([]);
+  });
+
+  it('can be undone if the screen closes before it ends', async () => {
+    await renderNoteEditor();
+    await holdNoteAt(62);
+
+    await pressControl('button', 'Back');
+
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeEnabled();
+  });
+
   it('changes nothing if the system cancels it', async () => {
     const { getTuneParams } = await renderNoteEditor();
 

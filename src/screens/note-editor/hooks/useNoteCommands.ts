@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit/math';
+import { clamp } from 'es-toolkit/math/clamp';
 import { useEffect, useState } from 'react';
 import { createStore } from 'zustand';
 
@@ -6,8 +6,9 @@ import { useDevice } from '../../../context/app-context';
 import type { ReadonlyStore } from '../../../projects/services';
 import { getNoteMidi } from '../../editor/components/pitch-graph/note-pitch';
 import { findNearestNote } from '../../editor/components/pitch-graph/note-search';
-import { useNoteTargets, usePlayback, useSession } from '../../editor/editor-context';
+import { useNoteTargetStore, usePlayback, useSession } from '../../editor/editor-context';
 import { getForceRange } from '../../editor/force-range';
+import { useUndoGroup } from '../../editor/hooks/useUndoGroup';
 import type { GraphPoint } from '../note-touch';
 import type { MovableViewport } from './useViewport';
 
@@ -40,7 +41,8 @@ export function useNoteCommands({
   const session = useSession();
   const { notes } = session.analysis;
   const { store: playbackStore, playRange } = usePlayback();
-  const targets = useNoteTargets();
+  const { beginUndoGroup, endUndoGroup } = useUndoGroup();
+  const targetStore = useNoteTargetStore();
   const [selection] = useState(() =>
     createStore(() => findNearestNote(notes, playbackStore.getState().readout.positionSec).id),
   );
@@ -54,7 +56,10 @@ export function useNoteCommands({
   }, [isFollowing, notes, playbackStore, selection]);
 
   function getMidi(noteId: number): number {
-    return getNoteMidi(targets[noteId], session.store.getState().settings.noteEdits[noteId]);
+    return getNoteMidi(
+      targetStore.getState()[noteId],
+      session.store.getState().settings.noteEdits[noteId],
+    );
   }
 
   function getCenter(noteId: number): GraphPoint {
@@ -83,10 +88,10 @@ export function useNoteCommands({
   function startNoteDrag(noteId: number): NoteDrag {
     const startEdit = session.store.getState().settings.noteEdits[noteId];
     const startMidi = getMidi(noteId);
-    const { minMidi, maxMidi } = getForceRange(targets[noteId]);
+    const { minMidi, maxMidi } = getForceRange(targetStore.getState()[noteId]);
     let forcedMidi = startMidi;
     selection.setState(noteId);
-    session.beginUndoGroup();
+    beginUndoGroup();
 
     return {
       moveNote(semitoneOffset) {
@@ -101,7 +106,7 @@ export function useNoteCommands({
         }
       },
       releaseNote() {
-        session.endUndoGroup();
+        endUndoGroup();
         playNote(noteId);
       },
     };

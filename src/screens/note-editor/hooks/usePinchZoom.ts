@@ -11,22 +11,32 @@ import type { MovableViewport } from './useViewport';
  * Zooms about the point between the fingers, or about the playhead while the graph scrolls with
  * playback. It runs on the UI thread, so drawing a new zoom level does not interrupt it.
  */
-export function usePinchZoom(viewport: MovableViewport): PinchGesture {
+export function usePinchZoom(
+  viewport: MovableViewport,
+  onActiveChange: (isActive: boolean) => void,
+): PinchGesture {
   const { store } = usePlayback();
   const { baseScale, centerMidi, pannedSec, zoomLevel, limits, zoomToLevel } = viewport;
   const { width, height } = viewport.size;
 
-  function stopFollowingIfPaused(): void {
+  function startPinch(): void {
+    onActiveChange(true);
     if (!store.getState().isPlaying) {
       viewport.stopFollowing();
     }
+  }
+
+  function endPinch(finalLevel: number): void {
+    onActiveChange(false);
+    // Tiles are sharp only at whole levels.
+    zoomToLevel(Math.round(finalLevel));
   }
 
   return usePinchGesture({
     testID: 'graph-pinch',
     onActivate: () => {
       'worklet';
-      scheduleOnRN(stopFollowingIfPaused);
+      scheduleOnRN(startPinch);
     },
     onUpdate: ({ scaleChange, focalX, focalY }) => {
       'worklet';
@@ -43,8 +53,7 @@ export function usePinchZoom(viewport: MovableViewport): PinchGesture {
     },
     onDeactivate: () => {
       'worklet';
-      // Tiles are sharp only at whole levels.
-      scheduleOnRN(zoomToLevel, Math.round(zoomLevel.value));
+      scheduleOnRN(endPinch, zoomLevel.value);
     },
   });
 }

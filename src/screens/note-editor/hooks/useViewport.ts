@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit/math';
+import { clamp } from 'es-toolkit/math/clamp';
 import { useEffect, useMemo, useState } from 'react';
 import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 import {
@@ -43,7 +43,7 @@ export interface MovableViewport extends GraphViewport {
   handleLayout(event: LayoutChangeEvent): void;
   /** If `keptPoint` is in view, it stays in view. */
   zoomToLevel(level: number, keptPoint?: GraphPoint): void;
-  /** Holds the graph still until the singer next plays or seeks. */
+  /** Holds the graph still until the user next plays or seeks. */
   stopFollowing(): void;
   revealPoint(point: GraphPoint): void;
   /** `x` and `y` are measured from the graph's top left corner. */
@@ -61,7 +61,7 @@ function computePanLimits({ notes, durationSec }: AnalysisResult): PanLimits {
   };
 }
 
-/** A viewport that follows the playhead and the voice until the singer moves it or picks a note. */
+/** A viewport that follows the playhead and the voice until the user moves it or picks a note. */
 export function useViewport(): MovableViewport {
   const { analysis } = useSession();
   const { positionSec, store } = usePlayback();

@@ -2,7 +2,7 @@ import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { GestureDetector, useSimultaneousGestures } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
 import { IconButton } from '../../../components/IconButton';
@@ -11,9 +11,8 @@ import { getNoteFrame, type GraphScale } from '../../editor/components/pitch-gra
 import { GraphCanvas } from '../../editor/components/pitch-graph/GraphCanvas';
 import { useNoteMidi } from '../../editor/components/pitch-graph/note-pitch';
 import { useSession } from '../../editor/editor-context';
+import { useGraphGestures } from '../hooks/useGraphGestures';
 import type { NoteCommands } from '../hooks/useNoteCommands';
-import { usePinchZoom } from '../hooks/usePinchZoom';
-import { useTouchGestures } from '../hooks/useTouchGestures';
 import type { MovableViewport } from '../hooks/useViewport';
 import { MAX_ZOOM_LEVEL, MIN_ZOOM_LEVEL } from '../zoom-levels';
 
@@ -23,10 +22,7 @@ interface EditableGraphProps {
 }
 
 export function EditableGraph({ viewport, commands }: EditableGraphProps): ReactElement {
-  const gesture = useSimultaneousGestures(
-    usePinchZoom(viewport),
-    useTouchGestures(viewport, commands),
-  );
+  const gesture = useGraphGestures(viewport, commands);
   const { restingZoomLevel, zoomToLevel, handleLayout } = viewport;
 
   function stepZoom(levelChange: number): void {

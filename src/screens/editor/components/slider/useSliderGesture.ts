@@ -8,6 +8,7 @@ import {
 } from 'react-native-gesture-handler';
 
 import { useSession } from '../../editor-context';
+import { useUndoGroup } from '../../hooks/useUndoGroup';
 import {
   convertFractionToValue,
   convertValueToFraction,
@@ -32,6 +33,7 @@ export function useSliderGesture(
   touchWidth: number,
 ): { gesture: ComposedGesture; isPressed: boolean } {
   const session = useSession();
+  const { beginUndoGroup, endUndoGroup } = useUndoGroup();
   const spec = getSliderSpec(name);
   const [isPressed, setIsPressed] = useState(false);
   const dragOffset = useRef(0);
@@ -56,10 +58,10 @@ export function useSliderGesture(
     onBegin: () => setIsPressed(true),
     onActivate: ({ x }) => {
       dragOffset.current = getThumbOffset(x);
-      session.beginUndoGroup();
+      beginUndoGroup();
     },
     onUpdate: ({ x }) => moveThumb(x - dragOffset.current),
-    onDeactivate: () => session.endUndoGroup(),
+    onDeactivate: () => endUndoGroup(),
     onFinalize: () => setIsPressed(false),
   });
   const resetGesture = useTapGesture({

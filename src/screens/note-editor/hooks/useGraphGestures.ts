@@ -1,8 +1,9 @@
-import { clamp } from 'es-toolkit/math';
+import { clamp } from 'es-toolkit/math/clamp';
 import { useRef } from 'react';
 import {
   useCompetingGestures,
   usePanGesture,
+  useSimultaneousGestures,
   useTapGesture,
   type ComposedGesture,
 } from 'react-native-gesture-handler';
@@ -12,6 +13,7 @@ import type { DetectedNote } from '../../../native/audio-module';
 import { usePlayback, useSession } from '../../editor/editor-context';
 import { findTouchedNote } from '../note-touch';
 import type { NoteCommands } from './useNoteCommands';
+import { usePinchZoom } from './usePinchZoom';
 import type { MovableViewport } from './useViewport';
 
 /** In points. A touch that moves farther is a drag, and its direction decides what it drags. */
@@ -20,14 +22,16 @@ const TOUCH_SLOP = 8;
 interface Drag {
   /** The offsets are in points from where the touch began. */
   move(offsetX: number, offsetY: number): void;
-  end(event: { velocityX: number; velocityY: number; canceled: boolean }): void;
+  /** The velocities are in points per second. */
+  release(velocityX: number, velocityY: number): void;
+  cancel?(): void;
 }
 
 /**
  * A tap plays the note under it, or else moves the playhead. A vertical drag that starts on a note
- * forces that note, and any other drag pans. Both pause playback.
+ * forces that note, and any other drag pans. Both pause playback. A pinch zooms.
  */
-export function useTouchGestures(
+export function useGraphGestures(
   viewport: MovableViewport,
   commands: NoteCommands,
 ): ComposedGesture {
@@ -36,6 +40,7 @@ export function useTouchGestures(
   const { centerSec, centerMidi, pannedSec, limits, scale } = viewport;
   const touchStart = useRef({ x: 0, y: 0 });
   const drag = useRef<Drag>(undefined);
+  const isPinching = useRef(false);
 
   function findNoteAt(x: number, y: number): DetectedNote | undefined {
     return findTouchedNote(notes, commands.getMidi, viewport.getPointAt(x, y), scale);
@@ -45,10 +50,9 @@ export function useTouchGestures(
     const { moveNote, releaseNote } = commands.startNoteDrag(noteId);
     return {
       move: (_offsetX, offsetY) => moveNote(-offsetY / scale.pointsPerSemitone),
-      end({ canceled }) {
-        if (canceled) {
-          moveNote(0);
-        }
+      release: releaseNote,
+      cancel() {
+        moveNote(0);
         releaseNote();
       },
     };
@@ -63,7 +67,7 @@ export function useTouchGestures(
         pannedSec.value = clamp(startSec - offsetX / pointsPerSec, ...limits.timeSec);
         centerMidi.value = clamp(startMidi + offsetY / pointsPerSemitone, ...limits.midi);
       },
-      end({ velocityX, velocityY }) {
+      release(velocityX, velocityY) {
         pannedSec.value = withDecay({
           velocity: -velocityX,
           velocityFactor: 1 / pointsPerSec,
@@ -76,6 +80,16 @@ export function useTouchGestures(
         });
       },
     };
+  }
+
+  function cancelDrag(): void {
+    drag.current?.cancel?.();
+    drag.current = undefined;
+  }
+
+  function releaseDrag(velocityX: number, velocityY: number): void {
+    drag.current?.release(velocityX, velocityY);
+    drag.current = undefined;
   }
 
   const dragGesture = usePanGesture({
@@ -91,6 +105,9 @@ export function useTouchGestures(
       }
     },
     onActivate: ({ x, y }) => {
+      if (isPinching.current) {
+        return;
+      }
       const start = touchStart.current;
       const isVertical = Math.abs(y - start.y) > Math.abs(x - start.x);
       const note = isVertical ? findNoteAt(start.x, start.y) : undefined;
@@ -99,7 +116,8 @@ export function useTouchGestures(
       drag.current = note ? startNoteDrag(note.id) : startPan();
     },
     onUpdate: ({ x, y }) => drag.current?.move(x - touchStart.current.x, y - touchStart.current.y),
-    onDeactivate: event => drag.current?.end(event),
+    onDeactivate: ({ canceled, velocityX, velocityY }) =>
+      canceled ? cancelDrag() : releaseDrag(velocityX, velocityY),
   });
   const tapGesture = useTapGesture({
     testID: 'graph-tap',
@@ -114,5 +132,10 @@ export function useTouchGestures(
       }
     },
   });
-  return useCompetingGestures(dragGesture, tapGesture);
+  // On iOS, a drag ignores a finger beyond `maxPointers` instead of being cancelled by it.
+  const pinchGesture = usePinchZoom(viewport, isActive => {
+    isPinching.current = isActive;
+    cancelDrag();
+  });
+  return useSimultaneousGestures(pinchGesture, useCompetingGestures(dragGesture, tapGesture));
 }
