@@ -27,7 +27,8 @@ export function GraphPanel({ layout }: { layout: MonitorLayout }): ReactElement 
         style={[{ height: graphHeight }, isVideoBesideGraph && { marginLeft: videoWidth }]}
         onPress={openNoteEditor}
       >
-        <PitchGraph height={graphHeight} />
+        {/* A graph's scale is constant, so a new height needs a new graph. */}
+        <PitchGraph key={graphHeight} height={graphHeight} />
       </Pressable>
       <View className="absolute right-0" style={hasVideo && { top: panelHeight }}>
         {hasVideo && <View className="absolute inset-2 rounded-full bg-canvas/80" />}
