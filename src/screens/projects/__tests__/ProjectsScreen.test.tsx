@@ -1,4 +1,5 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { createFakeDevice } from '../../../../dev/fakes/fake-device';
 import { createFakeVideo } from '../../../../dev/fakes/fake-media';
@@ -117,6 +118,15 @@ describe('actions', () => {
     expect(screen.getAllByRole('button', { name: /^(Rename|Duplicate|Delete)$/ })).toHaveLength(3);
   });
 
+  it('opens a project after the system cancels a swipe', async () => {
+    await renderProjects({});
+    await fireEventAsync(screen.getByText('Take'), 'swipeableOpenStartDrag');
+
+    await openProject();
+
+    expect(await screen.findByLabelText('Play')).toBeOnTheScreen();
+  });
+
   it('offers only Delete for a project in a newer format', async () => {
     await renderProjects({ status: 'newer-format' });
 
@@ -202,6 +212,17 @@ describe('rename', () => {
     await pressControl('button', 'Save');
 
     expect(await screen.findByText(message)).toBeOnTheScreen();
+  });
+
+  it('announces a refusal to a screen reader', async () => {
+    await renderProjects({});
+    await typeName('');
+
+    await pressControl('button', 'Save');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Give your project a name.',
+    );
   });
 
   it('keeps the typed name beside the error of a failed save', async () => {

@@ -6,6 +6,9 @@ import { listActions, type CommandHandler, type ProjectAction } from '../project
 import { ProjectRow, type ProjectRowProps } from './ProjectRow';
 import { SwipeActions } from './SwipeActions';
 
+/** Swipeable does not report a drag that the system cancels, so that row stays in `dragging`. */
+type SwipePhase = 'closed' | 'dragging' | 'released';
+
 interface SwipeableProjectRowProps extends ProjectRowProps {
   /** Only the row that was swiped last may stay open. */
   isSwiped: boolean;
@@ -19,7 +22,8 @@ function SwipeableRow({
 }: SwipeableProjectRowProps): ReactElement {
   const { project, onCommand } = rowProps;
   const swipeableRef = useRef<SwipeableMethods>(null);
-  const [isRevealed, setIsRevealed] = useState(false);
+  const [phase, setPhase] = useState<SwipePhase>('closed');
+  const isRevealed = phase !== 'closed';
 
   useEffect(() => {
     if (isRevealed && !isSwiped) {
@@ -27,9 +31,14 @@ function SwipeableRow({
     }
   }, [isRevealed, isSwiped]);
 
-  function revealActions(): void {
-    setIsRevealed(true);
+  function revealActions(nextPhase: SwipePhase): void {
+    setPhase(nextPhase);
     setSwipedId(project.id);
+  }
+
+  /** A row with no distance to travel reports `onSwipeableClose` first. */
+  function markReleased(): void {
+    setPhase(current => (current === 'closed' ? current : 'released'));
   }
 
   function selectAction(action: ProjectAction): void {
@@ -38,8 +47,8 @@ function SwipeableRow({
   }
 
   const runRowCommand: CommandHandler = command => {
-    // A press on a revealed row is the end of its swipe, or the tap that closes it.
-    if (!isRevealed) {
+    // A press on a released row is the end of its swipe, or the tap that closes it.
+    if (phase !== 'released') {
       setSwipedId(undefined);
       onCommand(command, project);
     }
@@ -57,9 +66,10 @@ function SwipeableRow({
             onSelect={selectAction}
           />
         )}
-        onSwipeableOpenStartDrag={revealActions}
-        onSwipeableWillOpen={revealActions}
-        onSwipeableClose={() => setIsRevealed(false)}
+        onSwipeableOpenStartDrag={() => revealActions('dragging')}
+        onSwipeableWillOpen={() => revealActions('released')}
+        onSwipeableWillClose={markReleased}
+        onSwipeableClose={() => setPhase('closed')}
       >
         <ProjectRow {...rowProps} onCommand={runRowCommand} />
       </Swipeable>
