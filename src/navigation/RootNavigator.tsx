@@ -12,20 +12,24 @@ import { RecorderScreen } from '../screens/recorder/RecorderScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { VideoGridScreen } from '../screens/video-grid/VideoGridScreen';
 import { usePalette, useThemeName } from '../theme/ThemeProvider';
-import { SHEET_OPTIONS, type RootRoutes } from './routes';
+import { SHEET_OPTIONS, STATUS_BAR_STYLES, type RootRoutes } from './routes';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
 
 export function RootNavigator(): ReactElement {
-  const isDark = useThemeName() === 'dark';
+  const themeName = useThemeName();
   const { background } = usePalette();
-  const theme = { ...DefaultTheme, dark: isDark, colors: { ...DefaultTheme.colors, background } };
+  const theme = {
+    ...DefaultTheme,
+    dark: themeName === 'dark',
+    colors: { ...DefaultTheme.colors, background },
+  };
 
   return (
     <NavigationContainer theme={theme}>
       {/* React Native's StatusBar uses a UIApplication API that iOS 27 ignores. */}
       <Stack.Navigator
-        screenOptions={{ headerShown: false, statusBarStyle: isDark ? 'light' : 'dark' }}
+        screenOptions={{ headerShown: false, statusBarStyle: STATUS_BAR_STYLES[themeName] }}
       >
         <Stack.Screen name="Projects" component={ProjectsScreen} />
         <Stack.Screen name="NewProject" component={NewProjectScreen} options={SHEET_OPTIONS} />

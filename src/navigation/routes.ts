@@ -25,6 +25,9 @@ export type RootScreenProps<Name extends keyof RootRoutes> = NativeStackScreenPr
   Name
 >;
 
+/** By theme name. */
+export const STATUS_BAR_STYLES = { dark: 'light', light: 'dark' } as const;
+
 /** For a route whose screen is a `Sheet`. */
 export const SHEET_OPTIONS: NativeStackNavigationOptions = {
   presentation: 'transparentModal',

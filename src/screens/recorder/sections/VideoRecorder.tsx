@@ -7,7 +7,7 @@ import { ErrorNotice } from '../../../components/ErrorNotice';
 import { useDevice } from '../../../context/app-context';
 import { strings } from '../../../i18n';
 import type { CameraFacing, CameraHandle } from '../../../native/camera-view';
-import type { RootScreenProps } from '../../../navigation/routes';
+import { STATUS_BAR_STYLES, type RootScreenProps } from '../../../navigation/routes';
 import { DarkThemeProvider, useThemeName } from '../../../theme/ThemeProvider';
 import { ThemeScope } from '../../../theme/ThemeScope';
 import { NoticeScreen } from '../components/NoticeScreen';
@@ -32,18 +32,22 @@ export function VideoRecorder({
     'starting',
   );
   const navigation = useNavigation<RootScreenProps<'Recorder'>['navigation']>();
-  const isBackgroundDark = useThemeName() === 'dark' || cameraStatus !== 'unavailable';
+  const themeName = useThemeName();
+  const isCameraShown = cameraStatus !== 'unavailable';
 
   useEffect(() => {
-    navigation.setOptions({ statusBarStyle: isBackgroundDark ? 'light' : 'dark' });
-  }, [navigation, isBackgroundDark]);
+    if (isCameraShown) {
+      navigation.setOptions({ statusBarStyle: STATUS_BAR_STYLES.dark });
+      return () => navigation.setOptions({ statusBarStyle: STATUS_BAR_STYLES[themeName] });
+    }
+  }, [navigation, isCameraShown, themeName]);
 
   function flipCamera(): void {
     setFacing(facing === 'front' ? 'back' : 'front');
     setCameraStatus('starting');
   }
 
-  if (cameraStatus === 'unavailable') {
+  if (!isCameraShown) {
     return (
       <NoticeScreen>
         <ErrorNotice errorCode="camera-unavailable">
