@@ -5,11 +5,9 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-export function Divider(): ReactElement {
-  return <View className="bg-control" style={styles.divider} />;
-}
+import { Divider } from './Divider';
 
 /** A rounded group with a hairline between its direct children. */
 export function Card({ children }: PropsWithChildren): ReactElement {
@@ -26,7 +24,3 @@ export function Card({ children }: PropsWithChildren): ReactElement {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  divider: { height: StyleSheet.hairlineWidth },
-});

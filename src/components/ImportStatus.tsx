@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { ImportState } from '../hooks/useMediaImport';
+import type { FileTaskState } from '../hooks/useFileTask';
 import { strings } from '../i18n';
 import { Button } from './Button';
 import { ErrorNotice } from './ErrorNotice';
@@ -8,7 +8,7 @@ import { LowStorageNotice } from './LowStorageNotice';
 import { ProgressCard } from './ProgressCard';
 
 interface ImportStatusProps {
-  state: ImportState;
+  state: FileTaskState;
   onReset(): void;
 }
 
@@ -16,14 +16,16 @@ interface ImportStatusProps {
 export function ImportStatus({ state, onReset }: ImportStatusProps): ReactElement {
   switch (state.status) {
     case 'low-storage':
-      return <LowStorageNotice onProceed={state.proceed} onCancel={onReset} />;
-    case 'copying':
+      return <LowStorageNotice onProceed={state.continueTask} onCancel={onReset} />;
+    case 'running':
       return (
         <>
           <ProgressCard label={strings.newProject.copying} fraction={state.fraction} />
           <Button label={strings.common.cancel} variant="secondary" onPress={onReset} />
         </>
       );
+    case 'completed':
+      return <ProgressCard label={strings.newProject.copying} fraction={1} />;
     case 'failed':
       return (
         <ErrorNotice errorCode={state.errorCode}>

@@ -21,7 +21,7 @@ const PERMANENT_ERROR_CODES: ErrorCode[] = ['corrupt-analysis', 'file-missing', 
 export function EditorScreen({ navigation, route }: RootScreenProps<'Editor'>): ReactElement {
   const { projectId } = route.params;
   const { analyzer } = useProjectServices();
-  const { state, retry } = useProjectLoader(projectId);
+  const { state, retryLoad } = useProjectLoader(projectId);
   const name = useProjectSummary(projectId)?.name ?? '';
 
   function analyzeProject(): void {
@@ -49,7 +49,7 @@ export function EditorScreen({ navigation, route }: RootScreenProps<'Editor'>): 
               <Button label={strings.editor.analyzeAgain} onPress={analyzeProject} />
             )}
             {!PERMANENT_ERROR_CODES.includes(state.errorCode) && (
-              <Button label={strings.common.tryAgain} onPress={retry} />
+              <Button label={strings.common.tryAgain} onPress={retryLoad} />
             )}
             <Button
               label={strings.common.backToProjects}

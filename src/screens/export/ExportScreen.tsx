@@ -1,12 +1,9 @@
-import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { Banner } from '../../components/Banner';
-import { Icon } from '../../components/Icon';
 import { OpenSettingsButton } from '../../components/OpenSettingsButton';
+import { PrivacyNote } from '../../components/PrivacyNote';
 import { Sheet } from '../../components/Sheet';
-import { Text } from '../../components/Text';
 import { strings } from '../../i18n';
 import { useSession } from '../editor/editor-context';
 import { useEditorNavigation } from '../editor/routes';
@@ -19,7 +16,7 @@ export function ExportScreen(): ReactElement {
   const { goBack } = useEditorNavigation();
   const { kind } = useSession().project;
   const [format, setFormat] = useState(EXPORT_FORMATS[kind][0]);
-  const { state, startExport, reset } = useExport();
+  const { state, startExport, resetTask } = useExport();
   const { title, privacy } = strings.exportSheet;
   const choices = (
     <ExportChoices format={format} onSelectFormat={setFormat} onExport={startExport} />
@@ -30,12 +27,7 @@ export function ExportScreen(): ReactElement {
       <Sheet title={title} onClose={goBack}>
         <ExportSummary format={format} />
         {choices}
-        <View className="flex-row items-center justify-center gap-1.5">
-          <Icon icon={Lock} color="muted" size={14} />
-          <Text variant="caption" color="muted" className="shrink">
-            {privacy}
-          </Text>
-        </View>
+        <PrivacyNote message={privacy} />
       </Sheet>
     );
   }
@@ -54,7 +46,7 @@ export function ExportScreen(): ReactElement {
       <ExportStatus
         state={state}
         onRetry={() => startExport(state.request)}
-        onReset={reset}
+        onReset={resetTask}
         onDone={goBack}
       />
     </Sheet>

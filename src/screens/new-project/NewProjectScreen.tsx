@@ -20,7 +20,7 @@ export function NewProjectScreen({
   return (
     <Sheet title={strings.newProject.title} onClose={navigation.goBack}>
       {mediaImport.state ? (
-        <ImportStatus state={mediaImport.state} onReset={mediaImport.reset} />
+        <ImportStatus state={mediaImport.state} onReset={mediaImport.resetTask} />
       ) : (
         <>
           {only !== 'import' && (

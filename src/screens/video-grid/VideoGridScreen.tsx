@@ -32,8 +32,8 @@ export function VideoGridScreen({ navigation }: RootScreenProps<'VideoGrid'>): R
     <Button label={text.pickFromFiles} variant="secondary" onPress={pickFromFiles} />
   );
   const importSheet = mediaImport.state && (
-    <Sheet title={strings.newProject.title} onClose={mediaImport.reset}>
-      <ImportStatus state={mediaImport.state} onReset={mediaImport.reset} />
+    <Sheet title={strings.newProject.title} onClose={mediaImport.resetTask}>
+      <ImportStatus state={mediaImport.state} onReset={mediaImport.resetTask} />
     </Sheet>
   );
 

@@ -193,7 +193,7 @@ describe('key', () => {
     expect(screen.queryByText('Check the key', { includeHiddenElements: true })).toBeNull();
   });
 
-  it('keeps an off-key mode that the singer chose when the key is confirmed', async () => {
+  it('keeps an off-key mode that the user chose when the key is confirmed', async () => {
     const { dspEngine } = await renderEditor({
       ...LOW_CONFIDENCE,
       edit: session => session.updateTune({ offKeyMode: 'ignore' }),

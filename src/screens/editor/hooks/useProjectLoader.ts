@@ -26,7 +26,7 @@ async function openProject(
 }
 
 /** Keeps the project open while the component is mounted. */
-export function useProjectLoader(projectId: string): { state: LoadState; retry(): void } {
+export function useProjectLoader(projectId: string): { state: LoadState; retryLoad(): void } {
   const services = useProjectServices();
   const [state, setState] = useState<LoadState>({ status: 'loading' });
   const [retryCount, setRetryCount] = useState(0);
@@ -47,5 +47,5 @@ export function useProjectLoader(projectId: string): { state: LoadState; retry()
     };
   }, [services, projectId, retryCount]);
 
-  return { state, retry: () => setRetryCount(retryCount + 1) };
+  return { state, retryLoad: () => setRetryCount(retryCount + 1) };
 }

@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit/math';
+import { clamp } from 'es-toolkit/math/clamp';
 import { makeMutable, type SharedValue } from 'react-native-reanimated';
 import { createStore } from 'zustand';
 
@@ -25,7 +25,7 @@ export interface PlaybackState {
   loopRegion?: TimeRange;
   /** For text. During playback it updates when the note changes, and otherwise at 4 Hz. */
   readout: PlayerState;
-  /** Changes when the singer plays or seeks, which returns a panned graph to the playhead. */
+  /** Changes when the user plays or seeks, which returns a panned graph to the playhead. */
   playOrSeekCount: number;
   /** Why the latest `play` or `playRange` call was refused. */
   errorCode?: ErrorCode;

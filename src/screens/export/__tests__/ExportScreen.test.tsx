@@ -209,7 +209,7 @@ describe('low storage', () => {
     expect(calls.names).not.toContain('render');
   });
 
-  it('exports if the singer continues', async () => {
+  it('exports if the user continues', async () => {
     const { shareSheet } = await startLowStorageExport();
 
     await pressControl('button', 'Continue anyway');

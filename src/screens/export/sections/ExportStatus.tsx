@@ -25,8 +25,8 @@ export function ExportStatus({ state, onRetry, onReset, onDone }: ExportStatusPr
 
   switch (state.status) {
     case 'low-storage':
-      return <LowStorageNotice onProceed={state.proceed} onCancel={onReset} />;
-    case 'rendering':
+      return <LowStorageNotice onProceed={state.continueTask} onCancel={onReset} />;
+    case 'running':
       return (
         <>
           <ExportSummary format={format} />
@@ -37,7 +37,7 @@ export function ExportStatus({ state, onRetry, onReset, onDone }: ExportStatusPr
           <Button label={strings.common.cancel} variant="secondary" onPress={onReset} />
         </>
       );
-    case 'finished':
+    case 'completed':
       return (
         <Notice icon={Check} tone="success" {...text.successes[destination]}>
           <Button label={strings.common.done} onPress={onDone} />

@@ -1,12 +1,11 @@
 import Download from 'lucide-react-native/icons/download';
-import Lock from 'lucide-react-native/icons/lock';
 import Mic from 'lucide-react-native/icons/mic';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { CenteredContent } from '../../../components/CenteredContent';
-import { Icon } from '../../../components/Icon';
+import { PrivacyNote } from '../../../components/PrivacyNote';
 import { Text } from '../../../components/Text';
 import { strings } from '../../../i18n';
 import { MelodyIllustration } from '../components/MelodyIllustration';
@@ -35,12 +34,7 @@ export function EmptyState({
           onPress={() => onStart('import')}
         />
       </View>
-      <View className="flex-row items-center justify-center gap-2">
-        <Icon icon={Lock} color="muted" size={14} />
-        <Text variant="caption" color="muted" className="shrink">
-          {text.privacy}
-        </Text>
-      </View>
+      <PrivacyNote message={text.privacy} />
     </CenteredContent>
   );
 }

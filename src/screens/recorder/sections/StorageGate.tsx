@@ -11,7 +11,7 @@ interface StorageGateProps {
   children: ReactElement;
 }
 
-/** Mounts its child once there is room for the longest take, or the singer goes ahead anyway. */
+/** Mounts its child once there is room for the longest take, or the user goes ahead anyway. */
 export function StorageGate({ kind, onCancel, children }: StorageGateProps): ReactElement {
   const { storage } = useProjectServices();
   const [status, setStatus] = useState<'checking' | 'low' | 'passed'>('checking');

@@ -1,10 +1,11 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { createFakeDevice } from '../../../../dev/fakes/fake-device';
 import { createFakeVideo } from '../../../../dev/fakes/fake-media';
 import { pressControl } from '../../../../dev/testing/controls';
 import { renderApp } from '../../../../dev/testing/render-app';
-import { returnToForeground } from '../../../../dev/testing/system-events';
+import { pressAndroidBack, returnToForeground } from '../../../../dev/testing/system-events';
 
 jest.useFakeTimers();
 
@@ -122,6 +123,23 @@ describe('picking a video', () => {
     await pressControl('button', TILE_NAME);
 
     await pressControl('button', 'Cancel');
+
+    expect(getTiles()).toHaveLength(1);
+  });
+});
+
+describe('on Android', () => {
+  let platform;
+  beforeAll(() => {
+    platform = jest.replaceProperty(Platform, 'OS', 'android');
+  });
+  afterAll(() => platform.restore());
+
+  it('returns from a refusal to the grid on the back button', async () => {
+    await renderGrid(createDevice([300]));
+    await pressControl('button', TILE_NAME);
+
+    await pressAndroidBack();
 
     expect(getTiles()).toHaveLength(1);
   });

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { Divider } from '../../../../components/Card';
 import { Columns } from '../../../../components/Columns';
+import { Divider } from '../../../../components/Divider';
 
 /** At the default text size, the narrowest window in which two labels and values fit on one line. */
 const MIN_TWO_COLUMN_WINDOW_WIDTH = 360;

@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Divider } from '../../../../components/Card';
+import { Divider } from '../../../../components/Divider';
 import { SegmentedControl } from '../../../../components/SegmentedControl';
 import { Text } from '../../../../components/Text';
 import { strings } from '../../../../i18n';

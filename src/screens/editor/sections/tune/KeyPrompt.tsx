@@ -8,7 +8,7 @@ import { Chip } from '../../components/Chip';
 import { useMusicalKey, useSession, useSettings } from '../../editor-context';
 import { confirmKey, needsKeyCheck } from './key-choice';
 
-/** Shown until the singer confirms or replaces a key that was detected with low confidence. */
+/** Shown until the user confirms or replaces a key that was detected with low confidence. */
 export function KeyPrompt({ onCompare }: { onCompare(): void }): ReactElement | null {
   const session = useSession();
   const musicalKey = useMusicalKey();

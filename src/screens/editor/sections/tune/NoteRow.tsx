@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { Divider } from '../../../../components/Card';
+import { Divider } from '../../../../components/Divider';
 import { Text } from '../../../../components/Text';
 import { strings } from '../../../../i18n';
 import { formatCents, formatDuration, formatNote } from '../../../../i18n/format';
