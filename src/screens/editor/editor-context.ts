@@ -46,11 +46,6 @@ export function usePlaybackState<Value>(select: (state: PlaybackState) => Value)
   return useStore(usePlayback().store, useShallow(select));
 }
 
-/** Indexed by note id. */
-export function useNoteTargets(): NoteTarget[] {
-  return useStore(useOpenProject().noteTargets);
-}
-
 export function useNoteTargetStore(): NoteTargetStore {
   return useOpenProject().noteTargets;
 }
