@@ -19,6 +19,8 @@ export interface ScheduledFault {
 export class StorageFaults {
   /** Every operation since launch. */
   readonly operations: StorageOperation[] = [];
+  /** True once the operation of `scheduleFault` has been reached. */
+  hasFaulted = false;
   private isTerminated = false;
   private scheduledFault: ScheduledFault | undefined;
   private shouldFail: ((operation: StorageOperation) => boolean) | undefined;
@@ -53,6 +55,7 @@ export class StorageFaults {
     const operationIndex = this.operations.push(operation) - 1;
     const fault = this.scheduledFault;
     if (fault?.operationIndex === operationIndex && !this.isTerminated) {
+      this.hasFaulted = true;
       this.isTerminated = fault.type === 'terminate';
       applyPartially?.(fault.completedFraction);
     } else if (!this.isTerminated && !this.shouldFail?.(operation)) {

@@ -42,7 +42,7 @@ async function addThumbnail(
   await repository.updateProject(projectId, { thumbnailPath: THUMBNAIL_FILE });
 }
 
-/** A project that was recovered from its source alone has a duration of 0 and a guessed kind. */
+/** A durationSec of 0 means that project.json was lost or the take could not be probed. */
 async function findMissingFields(
   { engine, layout, repository }: ServiceContext,
   projectId: string,

@@ -6,7 +6,7 @@ import { createTimestamp, createUnanalyzedProject } from './project';
 import { shortenProjectName } from './project-name';
 import type { ServiceContext } from './service-context';
 import type { ProjectAnalyzer, RecordingDraft } from './services';
-import { classifyFileErrors } from './storage/file-access';
+import { classifyFileErrors, readFileSize } from './storage/file-access';
 import { createId, SOURCE_FILE_STEM } from './storage/layout';
 import type { ProjectDirectory } from './storage/project-directory';
 
@@ -15,6 +15,12 @@ const RESERVE_FILE = 'reserve.txt';
 const RESERVE_BYTES = 32_768;
 
 const UNPLAYABLE_ERROR_CODES: ErrorCode[] = ['file-missing', 'no-audio', 'unsupported-format'];
+
+/**
+ * About half a second of audio. Both platforms report any unexpected probe failure as
+ * `unsupported-format`, so a larger file becomes a project even if it seems unplayable.
+ */
+const MAX_EMPTY_TAKE_BYTES = 100_000;
 
 /** Takes are recorded into their own directories, which outlive a crash. */
 export class RecordingDrafts {
@@ -82,19 +88,20 @@ export class RecordingDrafts {
   }
 
   private async saveTake(directory: ProjectDirectory): Promise<string> {
-    const { device, repository } = this.context;
+    const { fileStore } = this.context.device;
     const project = await directory.readProject();
     const sourcePath = directory.resolvePath(project.sourcePath);
+    const sourceBytes = await readFileSize(fileStore, sourcePath);
     const info = await this.inspectTake(sourcePath);
-    if (!info) {
-      await ignoreFailure(device.fileStore.deletePath(directory.path));
+    if (!info && sourceBytes <= MAX_EMPTY_TAKE_BYTES) {
+      await ignoreFailure(fileStore.deletePath(directory.path));
       throw new AppError('empty-recording', `${sourcePath} has no playable audio`);
     }
-    await device.fileStore.deletePath(directory.resolvePath(RESERVE_FILE));
-    await repository.addProject(directory, {
+    await fileStore.deletePath(directory.resolvePath(RESERVE_FILE));
+    await this.context.repository.addProject(directory, {
       ...project,
       ...info,
-      sourceBytes: await device.fileStore.getFileSize(sourcePath),
+      sourceBytes,
       updatedAt: createTimestamp(),
     });
     this.analyzer.startAnalysis(project.id);

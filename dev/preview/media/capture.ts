@@ -46,16 +46,20 @@ export class Recording {
     return Math.max(SILENCE_DB, 20 * Math.log10(Math.max(...samples.map(Math.abs))));
   }
 
-  /** If `fileWritten` resolves without a call to `end`, the device was lost. */
+  /**
+   * If `fileWritten` resolves without a call to `end`, the device was lost. Rejects only if the
+   * microphone did not open, because the app discards a take that rejects.
+   */
   async waitForEnd(fileWritten: Promise<void>): Promise<RecordingEnd> {
     try {
       await fileWritten;
       return this.signal.reason ?? 'interrupted';
     } catch (error) {
-      if (getErrorCode(error) === 'storage-full') {
-        return 'full';
+      const errorCode = getErrorCode(error);
+      if (errorCode === 'audio-unavailable') {
+        throw error;
       }
-      throw error;
+      return errorCode === 'storage-full' ? 'full' : 'interrupted';
     } finally {
       this.controller.abort();
       this.context.close();

@@ -108,7 +108,6 @@ async function runStep(platform, previous, step) {
   const command = COMMANDS[name ? step.command : 'create'];
   const device = createFakeDevice({ platform, disk: previous.disk.clone() });
   const app = await launchApp(device);
-  const launchOperationCount = device.faults.operations.length;
 
   device.faults.scheduleFault(step.fault);
   const projectId = getRows(app).find(row => row.name === name)?.id;
@@ -122,8 +121,7 @@ async function runStep(platform, previous, step) {
     projects,
   );
 
-  const hasFaulted =
-    launchOperationCount + step.fault.operationIndex < device.faults.operations.length;
+  const { hasFaulted } = device.faults;
   expect(isAcknowledged || hasFaulted).toBe(true);
   return { disk: device.disk, projects, hasFaulted };
 }

@@ -25,6 +25,11 @@ export async function listEntries(fileStore: FileStore, path: string): Promise<D
   return (await readIfPresent(fileStore, path, () => fileStore.listDirectory(path))) ?? [];
 }
 
+/** 0 for a missing file. */
+export async function readFileSize(fileStore: FileStore, path: string): Promise<number> {
+  return (await readIfPresent(fileStore, path, () => fileStore.getFileSize(path))) ?? 0;
+}
+
 /** Undefined unless `text` is JSON. */
 export function parseJson(text: string | null | undefined): unknown {
   try {
