@@ -103,11 +103,22 @@ test('analyzes an m4a file that is named .mp3', async ({ page, phone, media }) =
   await expect(page.getByText('A minor', { exact: true })).toBeVisible();
 });
 
+/** Its header comes first, and therefore survives a truncation. */
+async function encodeFastStartVideo(media: MediaFactory) {
+  const path = await media.createWithFfmpeg('fast-start.mp4', [
+    ['-i', await media.createVideo('video.mp4')],
+    ['-c', 'copy', '-movflags', '+faststart'],
+  ]);
+  return readFile(path);
+}
+
 const UNREADABLE_FILES = {
   'empty.wav': async () => '',
   'text.mp3': async () => 'Verse one: these are only the lyrics.',
   'truncated.m4a': async (media: MediaFactory) =>
     (await encodeTake(media, 'm4a')).subarray(0, 20_000),
+  'truncated.mp4': async (media: MediaFactory) =>
+    (await encodeFastStartVideo(media)).subarray(0, 50_000),
   'truncated.wav': async (media: MediaFactory) =>
     (await encodeTake(media, 'wav')).subarray(0, 20_000),
 };

@@ -8,6 +8,7 @@ export type CallName =
   | 'createThumbnail'
   | 'decodeAudio'
   | 'encodeAudio'
+  | 'estimateDurationSec'
   | 'listVideos'
   | 'openPlayer'
   | 'pickFile'

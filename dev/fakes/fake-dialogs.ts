@@ -51,7 +51,7 @@ export function createFakeDocumentPicker(
   files: FakeMediaFiles,
   calls: FakeCalls,
 ): FakeDocumentPicker {
-  const contentsByUri = new Map<string, string>();
+  const documentsByUri = new Map<string, { text: string; headerDurationSec: number }>();
   let offeredFile: PickedFile | undefined;
 
   const picker: FakeDocumentPicker = {
@@ -59,8 +59,10 @@ export function createFakeDocumentPicker(
     receivedFiles: [],
     offerFile(fileName, content = createFakeAudio()) {
       const text = typeof content === 'string' ? content : encodeFakeMedia(content);
-      const uri = `content://documents/${contentsByUri.size}`;
-      contentsByUri.set(uri, text);
+      const uri = `content://documents/${documentsByUri.size}`;
+      const headerDurationSec =
+        typeof content === 'string' ? 0 : (content.headerDurationSec ?? content.durationSec);
+      documentsByUri.set(uri, { text, headerDurationSec });
       offeredFile = { uri, fileName, sizeBytes: text.length };
       return offeredFile;
     },
@@ -70,14 +72,20 @@ export function createFakeDocumentPicker(
       offeredFile = undefined;
       return file;
     },
+    async estimateDurationSec({ uri }) {
+      await calls.runCall('estimateDurationSec');
+      return documentsByUri.get(uri)?.headerDurationSec ?? 0;
+    },
     async copyPickedFile({ uri }, destinationPath) {
       await calls.runCall('copyPickedFile');
-      const content = contentsByUri.get(uri);
+      const content = documentsByUri.get(uri)?.text;
       if (content === undefined) {
         throw new AppError('file-missing', `uri ${uri} was not offered`);
       }
       await files.writeContent(destinationPath, content);
     },
+    // `copyPickedFile` writes straight to its destination.
+    async deletePartialCopies() {},
     async saveFile(file) {
       await calls.runCall('saveFile');
       return receiveFile(picker, files, file);

@@ -74,7 +74,15 @@ function getPitchReading(player: OpenPlayer, timeSec: number): PitchReading | un
     return undefined;
   }
   const { targetMidi, deviationCents: sungCents, isPulled } = getNoteTarget(player, note);
-  return { noteId: note.id, targetMidi, sungCents, tunedCents: isPulled ? 0 : sungCents };
+  const tunedCents = isPulled ? 0 : sungCents;
+  return {
+    noteId: note.id,
+    targetMidi,
+    sungCents,
+    tunedCents,
+    sungCenterCents: sungCents,
+    tunedCenterCents: tunedCents,
+  };
 }
 
 function getPitchCurve(player: OpenPlayer, range: TimeRange): PitchCurve {

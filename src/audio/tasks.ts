@@ -31,7 +31,10 @@ export function subscribeToAbort(
 }
 
 /** Stops waiting for work that cannot be cancelled. */
-export function rejectOnAbort(work: Promise<void>, signal: AbortSignal | undefined): Promise<void> {
+export function rejectOnAbort<Result>(
+  work: Promise<Result>,
+  signal: AbortSignal | undefined,
+): Promise<Result> {
   return new Promise((resolve, reject) => {
     const unsubscribe = subscribeToAbort(signal, () => reject(createCancellationError()));
     work.then(resolve, reject).finally(unsubscribe);

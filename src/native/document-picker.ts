@@ -3,7 +3,7 @@ import type { DeliveryOutcome, OutgoingFile } from './share-sheet';
 export type MediaKind = 'audio' | 'video';
 
 export interface PickedFile {
-  /** Meaningful only to `copyPickedFile`. */
+  /** Meaningful only to the DocumentPicker. */
   uri: string;
   /** The user's own file name: any text, with any extension. */
   fileName: string;
@@ -15,8 +15,12 @@ export interface PickedFile {
 export interface DocumentPicker {
   /** Resolves with undefined if the user dismisses the dialog. */
   pickFile(kind: MediaKind): Promise<PickedFile | undefined>;
+  /** From the file's header, without copying it. 0 if it is unknown. */
+  estimateDurationSec(file: PickedFile): Promise<number>;
   /** Leaves the user's original unchanged. Call it at most once per picked file. */
   copyPickedFile(file: PickedFile, destinationPath: string): Promise<void>;
+  /** Deletes what `copyPickedFile` left behind when the app was terminated. */
+  deletePartialCopies(): Promise<void>;
   /** Saves a copy where the user chooses. */
   saveFile(file: OutgoingFile): Promise<DeliveryOutcome>;
 }

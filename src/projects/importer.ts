@@ -16,6 +16,19 @@ const INCOMING_FILE = 'incoming.mov';
 /** Decoding is the rest of an import's progress. */
 const COPY_PROGRESS_SHARE = 0.4;
 
+/**
+ * A smaller file is copied in a fraction of a second. Only mp3 and ADTS can misstate their
+ * duration, and 240 s of either is smaller than this.
+ */
+const MIN_SLOW_COPY_BYTES = 32_000_000;
+
+/** Spares a slow copy. The estimate can be too low, so the copy is checked as well. */
+function checkEstimatedDuration(durationSec: number): void {
+  if (durationSec > MAX_IMPORT_DURATION_SEC) {
+    throw new AppError('too-long', `the estimated durationSec is ${durationSec}`);
+  }
+}
+
 export function createImporter(
   { device, engine, layout, staging }: ServiceContext,
   analyzer: ProjectAnalyzer,
@@ -52,16 +65,18 @@ export function createImporter(
 
   return {
     async importFile(file, fallbackName, options = {}) {
+      if (file.sizeBytes >= MIN_SLOW_COPY_BYTES) {
+        // A provider may be unable to seek in a file that it can copy.
+        const estimate = documentPicker.estimateDurationSec(file).catch(() => 0);
+        checkEstimatedDuration(await rejectOnAbort(estimate, options.signal));
+      }
       const name = deriveProjectName(file.fileName, fallbackName);
       return importSource(name, file.sizeBytes, options, (outputPath, { signal }) =>
         rejectOnAbort(documentPicker.copyPickedFile(file, outputPath), signal),
       );
     },
     async importLibraryVideo({ assetUri, durationSec, sizeBytes }, name, options = {}) {
-      // Spares the copy. The library's figure can be truncated, so the copy is checked as well.
-      if (durationSec > MAX_IMPORT_DURATION_SEC) {
-        throw new AppError('too-long', `${assetUri} has durationSec ${durationSec}`);
-      }
+      checkEstimatedDuration(durationSec);
       return importSource(shortenProjectName(name), sizeBytes, options, (outputPath, copyOptions) =>
         runNativeTask(mediaPlatform, copyOptions, (taskId, reportProgress) =>
           mediaPlatform.copyLibraryVideo(taskId, assetUri, outputPath, reportProgress),

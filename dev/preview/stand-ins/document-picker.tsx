@@ -1,4 +1,5 @@
 import type { DocumentPicker } from '../../../src/native/document-picker';
+import { estimateDurationSec } from '../media/probe';
 import { FilesSheet } from '../sheets/FilesSheet';
 import { showSheet } from '../sheets/show-sheet';
 import { downloadFile, writeFile } from '../transport/files';
@@ -15,7 +16,10 @@ export const documentPicker: DocumentPicker = {
     filesByUri.set(uri, file);
     return { uri, fileName: file.name, sizeBytes: file.size };
   },
+  estimateDurationSec: ({ uri }) => estimateDurationSec(filesByUri.get(uri)!),
   copyPickedFile: ({ uri }, destinationPath) =>
     writeFile(destinationPath, filesByUri.get(uri)!).finally(() => filesByUri.delete(uri)),
+  // `copyPickedFile` writes straight to its destination.
+  async deletePartialCopies() {},
   saveFile: downloadFile,
 };

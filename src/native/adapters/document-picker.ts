@@ -10,6 +10,7 @@ import { Mutex } from 'async-mutex';
 
 import type { DocumentPicker } from '../document-picker';
 import { AppError, type ErrorCode } from '../errors';
+import { mediaPlatform } from './audio-module';
 import { fileStore } from './file-store';
 import { getFilePath, getFileUri } from './file-uri';
 
@@ -72,8 +73,14 @@ export const documentPicker: DocumentPicker = {
     return file && { uri: file.uri, fileName: file.name ?? '', sizeBytes: file.size ?? 0 };
   },
 
+  // Only Android gives a content URI. On iOS the copy is a rename, so an estimate saves no time.
+  estimateDurationSec: async ({ uri }) =>
+    uri.startsWith('content://') ? (await mediaPlatform.probeMedia(uri)).durationSec : 0,
+
   copyPickedFile: ({ uri }, destinationPath) =>
     copyMutex.runExclusive(() => copyDocument(uri, destinationPath)),
+
+  deletePartialCopies: () => copyMutex.runExclusive(deleteLocalCopyDirectories),
 
   async saveFile({ path, fileName, mimeType }) {
     // Without `copy`, iOS moves the file.

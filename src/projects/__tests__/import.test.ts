@@ -64,6 +64,12 @@ describe('importFile', () => {
     expect(getRows(app)).toMatchObject([{ status: 'ready', durationSec }]);
   });
 
+  test('accepts an mp3 whose header overstates its duration', async () => {
+    await createProject(app, createFakeAudio({ container: 'mp3', headerDurationSec: 900 }));
+
+    expect(getRows(app)).toMatchObject([{ status: 'ready', durationSec: 12 }]);
+  });
+
   test('refuses a one-hour file without decoding it', async () => {
     const media = createFakeAudio({ container: 'm4a', durationSec: 3600 });
 
@@ -132,6 +138,28 @@ describe('importFile', () => {
     await result;
 
     expect(getRows(app)).toMatchObject([{ status: 'ready' }]);
+  });
+});
+
+describe('importFile with a large file', () => {
+  function importLargeFile(media) {
+    const file = { ...device.documentPicker.offerFile('Take.wav', media), sizeBytes: 700e6 };
+    return app.importer.importFile(file, 'Imported take');
+  }
+
+  test('refuses one hour without copying it', async () => {
+    const media = createFakeAudio({ durationSec: 3600 });
+
+    await expect(importLargeFile(media)).rejects.toThrow('[too-long]');
+    expect(device.calls.names).not.toContain('copyPickedFile');
+  });
+
+  test('copies it if its header cannot be read in place', async () => {
+    device.calls.failNext('estimateDurationSec', 'unsupported-format');
+
+    await importLargeFile(createFakeAudio());
+
+    expect(getRows(app)).toHaveLength(1);
   });
 });
 

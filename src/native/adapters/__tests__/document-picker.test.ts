@@ -20,6 +20,12 @@ jest.mock('@react-native-documents/picker', () => ({
   types: { audio: 'audio/*', video: 'video/*' },
 }));
 
+jest.mock('react-native-nitro-modules', () => ({
+  NitroModules: {
+    createHybridObject: () => ({ probeMedia: async () => ({ durationSec: 3600 }) }),
+  },
+}));
+
 const COPY_DIRECTORY_NAME = '0B9F3C51-A42E-40B1-9400-A7C215D6E8F1';
 const PICKED_FILE = { uri: 'content://documents/1', fileName: '../take #1.wav', sizeBytes: 44 };
 const OUTGOING_FILE = { path: '/cache/A #1.wav', fileName: 'A #1.wav', mimeType: 'audio/wav' };
@@ -50,6 +56,18 @@ describe('pickFile', () => {
     pick.mockRejectedValue(new Error('No presenter'));
 
     await expect(documentPicker.pickFile('audio')).rejects.toThrow('No presenter');
+  });
+});
+
+describe('estimateDurationSec', () => {
+  test('probes an Android document in place', async () => {
+    expect(await documentPicker.estimateDurationSec(PICKED_FILE)).toBe(3600);
+  });
+
+  test('does not probe an iOS file, whose extension may be wrong', async () => {
+    const file = { ...PICKED_FILE, uri: 'file:///inbox/a.mp3' };
+
+    expect(await documentPicker.estimateDurationSec(file)).toBe(0);
   });
 });
 
@@ -90,6 +108,14 @@ describe('copyPickedFile', () => {
     keepLocalCopy.mockResolvedValue([{ status: 'error', copyError: 'ENOSPC' }]);
 
     await Promise.allSettled([documentPicker.copyPickedFile(PICKED_FILE, '/project/source')]);
+
+    expect(fs.unlink.mock.calls).toEqual([[`/cache/${COPY_DIRECTORY_NAME}`]]);
+  });
+});
+
+describe('deletePartialCopies', () => {
+  test('deletes only the directory of an interrupted copy', async () => {
+    await documentPicker.deletePartialCopies();
 
     expect(fs.unlink.mock.calls).toEqual([[`/cache/${COPY_DIRECTORY_NAME}`]]);
   });
