@@ -1,20 +1,28 @@
 // Each layer may import only the layers before it.
 const LAYERS = [
-  'native',
-  'audio',
-  'projects',
-  'i18n',
-  'theme',
-  'context',
-  'hooks',
-  'components',
-  'screens',
+  './src/native',
+  './src/audio',
+  './src/i18n',
+  './src/projects',
+  './src/theme',
+  './src/context',
+  './src/hooks',
+  './src/components',
+  './src/navigation/routes.ts',
+  './src/screens',
+  './src/navigation/RootNavigator.tsx',
+  './App.tsx',
 ];
 
-const layerZones = LAYERS.slice(0, -1).map((layer, index) => ({
-  target: `./src/${layer}`,
-  from: LAYERS.slice(index + 1).map(higherLayer => `./src/${higherLayer}`),
-}));
+const IMPORT_ZONES = [
+  ...LAYERS.slice(0, -1).map((target, index) => ({ target, from: LAYERS.slice(index + 1) })),
+  { target: ['./src', './App.tsx', './index.js'], from: ['./dev', './e2e'] },
+  {
+    target: LAYERS.slice(1),
+    from: ['./src/native/adapters', './modules'],
+    message: 'Use the interfaces in src/native/. Only index.js imports the adapters.',
+  },
+];
 
 module.exports = {
   root: true,
@@ -25,20 +33,7 @@ module.exports = {
   rules: {
     'import/no-duplicates': 'error',
     'import/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true } }],
-    'import/no-restricted-paths': [
-      'error',
-      {
-        zones: [
-          ...layerZones,
-          { target: ['./src', './App.tsx', './index.js'], from: './dev' },
-          {
-            target: [...LAYERS.slice(1).map(layer => `./src/${layer}`), './App.tsx'],
-            from: './src/native/adapters',
-            message: 'Only index.js imports the adapters.',
-          },
-        ],
-      },
-    ],
+    'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],
   },
   overrides: [
     {

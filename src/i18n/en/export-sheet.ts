@@ -1,6 +1,8 @@
 export const exportSheet = {
   title: 'Export',
   formatSize: (size: string): string => `about\u00A0${size}`,
+  // Without the suffix, saving to Files would offer to replace the imported original.
+  formatFileStem: (name: string): string => `${name} (tuned)`,
   format: 'Format',
   formats: { mp4: 'Video', m4a: 'M4A', wav: 'WAV' },
   photos: {

@@ -13,6 +13,11 @@ export const projects = {
     title: "Your projects couldn't be loaded.",
     message: 'Nothing has been deleted. Check that you have some free space, then try again.',
   },
+  unsavedEdits: {
+    title: "Your latest changes aren't saved.",
+    message: 'Free up some space before you quit Tunefinch.',
+  },
+  recoveredName: 'Recovered take',
   kinds: { audio: 'Audio', video: 'Video' },
   formatToday: (time: string): string => `Today, ${time}`,
   yesterday: 'Yesterday',

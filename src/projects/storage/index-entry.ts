@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
+import { strings } from '../../i18n';
 import { createTimestamp, projectSchema } from '../project';
-import { RECOVERED_PROJECT_NAME } from './project-directory';
 
 const descriptionSchema = projectSchema.pick({
   name: true,
@@ -22,7 +22,7 @@ export type IndexEntry = z.infer<typeof indexEntrySchema>;
 export function createUnreadableEntry(id: string): IndexEntry {
   return {
     id,
-    name: RECOVERED_PROJECT_NAME,
+    name: strings.projects.recoveredName,
     kind: 'audio',
     durationSec: 0,
     updatedAt: createTimestamp(),

@@ -1,3 +1,4 @@
+import { strings } from '../../i18n';
 import type { AnalysisResult } from '../../native/audio-module';
 import { AppError } from '../../native/errors';
 import type { FileStore } from '../../native/file-store';
@@ -8,9 +9,6 @@ import { readJson } from './file-access';
 import { SOURCE_FILE_STEM } from './layout';
 import { MirroredDocument } from './mirrored-document';
 import { storedSettingsSchema, type StoredSettings } from './stored-settings';
-
-/** Stored as the name of a project whose own name is lost. */
-export const RECOVERED_PROJECT_NAME = 'Recovered take';
 
 const VIDEO_EXTENSION = /\.(mov|mp4)$/;
 
@@ -35,7 +33,7 @@ export class ProjectDirectory {
   }
 
   /** If both copies are damaged, describes the source as an unanalyzed project of duration 0. */
-  async readProject(fallbackName = RECOVERED_PROJECT_NAME): Promise<Project> {
+  async readProject(fallbackName = strings.projects.recoveredName): Promise<Project> {
     const project = await this.project.read();
     return project ? { ...project, id: this.projectId } : this.recoverProject(fallbackName);
   }
