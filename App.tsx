@@ -1,6 +1,7 @@
 import './global.css';
 
-import { useEffect, useState, type ReactElement } from 'react';
+import { memoize } from 'es-toolkit/function/memoize';
+import { useEffect, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -13,8 +14,14 @@ import { UnexpectedErrorScreen } from './src/screens/unexpected-error/Unexpected
 import { ThemeProvider } from './src/theme/ThemeProvider';
 import { ThemeScope } from './src/theme/ThemeScope';
 
+/**
+ * Android mounts `App` again in the same process when it recreates the activity. A second set of
+ * services would race the first one's analyses and saves.
+ */
+const getProjectServices = memoize(createProjectServices);
+
 export function App({ device }: { device: Device }): ReactElement {
-  const [services] = useState(() => createProjectServices(device));
+  const services = getProjectServices(device);
 
   useEffect(() => {
     services.library.loadProjects();

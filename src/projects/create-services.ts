@@ -13,12 +13,13 @@ import { createStorageMonitor } from './storage-monitor';
 /** Call it once per launch: the services last as long as the process. */
 export function createProjectServices(device: Device): ProjectServices {
   const context = createServiceContext(device);
+  const { unsavedSettings } = context;
   const analyzer = createAnalyzer(context);
   const sessions = new SessionManager(context, analyzer);
   const drafts = new RecordingDrafts(context, analyzer);
 
   // The system can end a background app without notice. Returning to the app retries a failed save.
-  AppState.addEventListener('change', () => sessions.saveAllProjects());
+  AppState.addEventListener('change', () => unsavedSettings.saveAllProjects());
 
   return {
     library: createLibrary(context, analyzer, sessions, drafts),
@@ -28,6 +29,10 @@ export function createProjectServices(device: Device): ProjectServices {
     },
     analyzer,
     storage: createStorageMonitor(context),
+    unsavedEdits: {
+      store: unsavedSettings.store,
+      saveAllProjects: () => unsavedSettings.saveAllProjects(),
+    },
     openSession: projectId => sessions.openSession(projectId),
   };
 }

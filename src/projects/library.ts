@@ -15,7 +15,7 @@ export function createLibrary(
   sessions: SessionManager,
   drafts: RecordingDrafts,
 ): ProjectLibrary {
-  const { cache, repository, staging, unsavedSettings } = context;
+  const { cache, device, repository, staging, unsavedSettings } = context;
   const { store } = context.list;
   /** By the id of the original. */
   const pendingDuplicates = new Map<string, Promise<void>>();
@@ -28,6 +28,7 @@ export function createLibrary(
       const entryNames = await repository.reconcileIndex();
       await Promise.all([
         staging.deleteAbandonedDirectories(findEntryIds(entryNames, 'partial')),
+        ignoreFailure(device.documentPicker.deletePartialCopies()),
         cache.deleteOldExports(),
         cache.trimDecodedAudio(),
       ]);
@@ -56,8 +57,10 @@ export function createLibrary(
   async function deleteProjects(projectIds: string[]): Promise<void> {
     await Promise.all(projectIds.map(stopProjectWork));
     await repository.removeProjects(projectIds);
-    projectIds.forEach(id => unsavedSettings.discard(id));
+    projectIds.forEach(id => unsavedSettings.discardSnapshot(id));
     await Promise.all(projectIds.map(id => cache.deleteProjectFiles(id)));
+    // The freed space may be what a failed save needed.
+    await unsavedSettings.saveAllProjects();
   }
 
   return {
@@ -76,7 +79,9 @@ export function createLibrary(
       return duplication;
     },
     deleteProject: projectId => deleteProjects([projectId]),
-    deleteAllProjects: async () =>
-      deleteProjects(findEntryIds(await repository.reconcileIndex(), 'project')),
+    async deleteAllProjects() {
+      await Promise.allSettled([...pendingDuplicates.values()]);
+      await deleteProjects(findEntryIds(await repository.reconcileIndex(), 'project'));
+    },
   };
 }

@@ -65,8 +65,8 @@ export interface RecordingDraft {
   outputPath: string;
   /**
    * Creates the project, starts its analysis and resolves with its id. Rejects with
-   * `empty-recording` if nothing playable was recorded. After any other rejection the take is kept,
-   * and the call can be repeated.
+   * `empty-recording` if nothing was recorded. After any other rejection the take is kept, and the
+   * call can be repeated.
    */
   save(): Promise<string>;
   discard(): Promise<void>;
@@ -97,13 +97,23 @@ export interface ProjectAnalyzer {
   cancelAnalysis(projectId: string): void;
 }
 
+export type SaveStatus = 'saved' | 'saving' | 'failed';
+
+/** An edit that cannot be written stays in memory, also after its session has closed. */
+interface UnsavedEdits {
+  /** The status of each project that was edited since launch, by project id. */
+  store: ReadonlyStore<Partial<Record<string, SaveStatus>>>;
+  /** It reports failure through the store. */
+  saveAllProjects(): Promise<void>;
+}
+
 export interface SessionState {
   /** An unchanged part (`tune`, `mix`, `noteEdits`) keeps its identity. */
   settings: Settings;
   canUndo: boolean;
   canRedo: boolean;
   /** A failed save is retried automatically. */
-  saveStatus: 'saved' | 'saving' | 'failed';
+  saveStatus: SaveStatus;
 }
 
 export type ExportDestination = 'photos' | 'share' | 'files';

@@ -154,6 +154,23 @@ describe('after a failed write', () => {
     expect(getSettings(await app.openSession(projectId)).mix.reverbMix).toBe(35);
   });
 
+  test('keeps reporting the failure after the session has closed', async () => {
+    session.close();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(app.unsavedEdits.store.getState()).toEqual({ [projectId]: 'failed' });
+  });
+
+  test('saves the edit of a closed project once another project is deleted', async () => {
+    session.close();
+    await jest.advanceTimersByTimeAsync(0);
+    device.faults.clear();
+
+    await app.library.deleteProject(await createProject(app));
+
+    expect((await readSavedSettings(0)).mix.reverbMix).toBe(35);
+  });
+
   test('saves the edit of a closed project on backgrounding', async () => {
     session.close();
     await jest.advanceTimersByTimeAsync(0);

@@ -11,6 +11,7 @@ test.each([
   ['أغنية جديدة', 'أغنية جديدة'],
   ['song\u202e3pm', 'song3pm'],
   ['two\nlines', 'two lines'],
+  ['Take Jan 8, 6:15 PM', 'Take Jan 8, 6.15 PM'],
   ['..', 'Tunefinch'],
   ['///', 'Tunefinch'],
 ])('names the export of %j after %j', (projectName, expectedStem) => {

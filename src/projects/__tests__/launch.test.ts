@@ -93,6 +93,15 @@ test('removes an interrupted import', async () => {
   expect(app.device.disk.findFiles('/')).toEqual([]);
 });
 
+test("removes the document picker's partial copies", async () => {
+  const device = createFakeDevice();
+  const deletePartialCopies = jest.spyOn(device.documentPicker, 'deletePartialCopies');
+
+  await launchApp(device);
+
+  expect(deletePartialCopies).toHaveBeenCalled();
+});
+
 test('leaves a file that it did not create in the projects directory', async () => {
   const { app, device } = await launchWithProject();
   device.disk.writeFile('/container/documents/projects/notes.partial', 'text');

@@ -98,6 +98,27 @@ describe('duplicateProject', () => {
     expect(getRows(app).map(row => row.status)).toEqual(['ready', 'analyzing']);
   });
 
+  test('does not stop the playback', async () => {
+    const { app, device, projectId, session } = await launchWithSession();
+    await session.player.play();
+
+    await app.library.duplicateProject(projectId, 'Copy');
+
+    expect(device.dspEngine.playerState.isPlaying).toBe(true);
+  });
+
+  test('does not stop the export', async () => {
+    const { app, device, projectId, session } = await launchWithSession(createFakeVideo());
+    const render = device.calls.holdNext('render');
+    const outcome = session.exportProject({ format: 'mp4', destination: 'share' });
+    await render.started;
+
+    await app.library.duplicateProject(projectId, 'Copy');
+    render.finish();
+
+    expect(await outcome).toBe('completed');
+  });
+
   test('makes a complete copy although the original is deleted at once', async () => {
     const { app, projectId } = await launchWithProject(createFakeVideo());
 
@@ -216,4 +237,15 @@ test('deleteAllProjects keeps only the project that the disk refuses to remove',
   await expect(app.library.deleteAllProjects()).rejects.toThrow('[io-failed]');
 
   expect(getRows(app).map(row => row.id)).toEqual([projectId]);
+});
+
+test('deleteAllProjects also deletes a duplicate that is being made', async () => {
+  const { app, projectId } = await launchWithProject();
+
+  await Promise.all([
+    app.library.duplicateProject(projectId, 'Copy'),
+    app.library.deleteAllProjects(),
+  ]);
+
+  expect(getRows(app)).toEqual([]);
 });

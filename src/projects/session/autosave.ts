@@ -1,6 +1,5 @@
 import { throttle } from 'es-toolkit/function/throttle';
 
-import type { SessionState } from '../services';
 import type { UnsavedSettings } from './unsaved-settings';
 
 /**
@@ -21,36 +20,21 @@ export function createAutosave(
   unsavedSettings: UnsavedSettings,
   projectId: string,
   signal: AbortSignal,
-  onStatusChange: (saveStatus: SessionState['saveStatus']) => void,
 ): Autosave {
-  const saveSoon = throttle(saveNow, SAVE_INTERVAL_MS, { edges: ['trailing'], signal });
+  const scheduleSave = throttle(saveNow, SAVE_INTERVAL_MS, { edges: ['trailing'], signal });
   const scheduleRetry = throttle(saveNow, RETRY_INTERVAL_MS, { edges: ['trailing'], signal });
-  let hasFailed = false;
-
-  function publishStatus(): void {
-    if (hasFailed) {
-      onStatusChange('failed');
-    } else {
-      onStatusChange(unsavedSettings.has(projectId) ? 'saving' : 'saved');
-    }
-  }
 
   async function saveNow(): Promise<void> {
-    try {
-      await unsavedSettings.saveProject(projectId);
-      hasFailed = false;
-    } catch {
-      hasFailed = true;
+    await unsavedSettings.saveProject(projectId);
+    if (unsavedSettings.getSaveStatus(projectId) === 'failed') {
       scheduleRetry();
     }
-    publishStatus();
   }
 
-  return {
-    saveNow,
-    scheduleSave() {
-      saveSoon();
-      publishStatus();
-    },
-  };
+  // An earlier session of this project could not save its edits.
+  if (unsavedSettings.getSaveStatus(projectId) !== 'saved') {
+    scheduleSave();
+  }
+
+  return { scheduleSave, saveNow };
 }

@@ -2,6 +2,7 @@ import { createStore } from 'zustand';
 import { shallow } from 'zustand/shallow';
 
 import { createEngineParams } from '../../audio/engine-params';
+import { subscribeToAbort } from '../../audio/tasks';
 import type { EngineParams } from '../../native/audio-module';
 import { estimateExportBytes } from '../export/export-size';
 import { createExporter } from '../export/exporter';
@@ -24,12 +25,14 @@ export function createProjectSession(
     settings,
     canUndo: false,
     canRedo: false,
-    saveStatus: 'saved',
+    saveStatus: unsavedSettings.getSaveStatus(project.id),
   }));
   const history = createSettingsHistory(settings, applyHistoryState);
-  const autosave = createAutosave(unsavedSettings, project.id, signal, saveStatus =>
-    updateState({ saveStatus }),
+  const autosave = createAutosave(unsavedSettings, project.id, signal);
+  const unsubscribe = unsavedSettings.store.subscribe(() =>
+    updateState({ saveStatus: unsavedSettings.getSaveStatus(project.id) }),
   );
+  subscribeToAbort(signal, unsubscribe);
 
   function updateState(changes: Partial<SessionState>): void {
     if (!shallow(store.getState(), { ...store.getState(), ...changes })) {
@@ -49,15 +52,10 @@ export function createProjectSession(
     if (state.settings !== store.getState().settings) {
       // Before the store, because its listeners ask the player for the new targets.
       engine.setParams(getParams());
-      unsavedSettings.set(project.id, { settings: state.settings, notes: analysis.notes });
+      unsavedSettings.setSnapshot(project.id, { settings: state.settings, notes: analysis.notes });
       autosave.scheduleSave();
     }
     updateState(state);
-  }
-
-  // An earlier session of this project could not save its edits.
-  if (unsavedSettings.has(project.id)) {
-    autosave.scheduleSave();
   }
 
   return {

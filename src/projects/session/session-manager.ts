@@ -10,8 +10,6 @@ import { createProjectSession } from './project-session';
 interface CurrentProject {
   projectId: string;
   lifetime: AbortController;
-  /** Undefined while the project is opening. */
-  session?: ProjectSession;
 }
 
 /** There is one player, so at most one project is open or opening. */
@@ -27,12 +25,10 @@ export class SessionManager {
   async openSession(projectId: string): Promise<ProjectSession> {
     this.current?.lifetime.abort();
     const lifetime = new AbortController();
-    const current: CurrentProject = { projectId, lifetime };
-    this.current = current;
+    this.current = { projectId, lifetime };
     subscribeToAbort(lifetime.signal, () => this.releaseCurrentProject());
     try {
-      current.session = await this.createSession(projectId, lifetime);
-      return current.session;
+      return await this.createSession(projectId, lifetime);
     } catch (error) {
       lifetime.abort();
       await ignoreFailure(this.showFailureInList(projectId, error));
@@ -44,11 +40,6 @@ export class SessionManager {
     if (this.current?.projectId === projectId) {
       this.current.lifetime.abort();
     }
-  }
-
-  async saveAllProjects(): Promise<void> {
-    await this.current?.session?.saveNow();
-    await this.context.unsavedSettings.saveAllProjects();
   }
 
   private async createSession(

@@ -1,7 +1,9 @@
 import { Mutex } from 'async-mutex';
+import { createStore } from 'zustand';
 
 import type { Settings } from '../../audio/settings';
 import type { DetectedNote } from '../../native/audio-module';
+import type { SaveStatus } from '../services';
 import type { ProjectRepository } from '../storage/project-repository';
 import { serializeSettings, type StoredSettings } from '../storage/stored-settings';
 
@@ -13,21 +15,26 @@ interface SettingsSnapshot {
 
 /** Holds each project's edits until they are on disk, also after its session has closed. */
 export class UnsavedSettings {
+  readonly store = createStore<Partial<Record<string, SaveStatus>>>(() => ({}));
   private readonly snapshots = new Map<string, SettingsSnapshot>();
   private readonly mutex = new Mutex();
 
   constructor(private readonly repository: ProjectRepository) {}
 
-  has(projectId: string): boolean {
-    return this.snapshots.has(projectId);
+  getSaveStatus(projectId: string): SaveStatus {
+    return this.store.getState()[projectId] ?? 'saved';
   }
 
-  set(projectId: string, snapshot: SettingsSnapshot): void {
+  setSnapshot(projectId: string, snapshot: SettingsSnapshot): void {
     this.snapshots.set(projectId, snapshot);
+    if (this.getSaveStatus(projectId) === 'saved') {
+      this.store.setState({ [projectId]: 'saving' });
+    }
   }
 
-  discard(projectId: string): void {
+  discardSnapshot(projectId: string): void {
     this.snapshots.delete(projectId);
+    this.store.setState({ [projectId]: 'saved' });
   }
 
   /** The unsaved settings, or else the stored ones. Undefined if the project has neither. */
@@ -40,24 +47,31 @@ export class UnsavedSettings {
         );
   }
 
+  /** Never rejects: what cannot be written stays unsaved, with the status `failed`. */
   saveProject(projectId: string): Promise<void> {
-    return this.mutex.runExclusive(async () => {
-      const snapshot = this.snapshots.get(projectId);
-      if (!snapshot) {
-        return;
-      }
-      const stored = serializeSettings(snapshot.settings, snapshot.notes);
-      await this.repository.saveSettings(projectId, stored);
-      // An edit made during the write is still unsaved.
-      if (this.snapshots.get(projectId) === snapshot) {
-        this.snapshots.delete(projectId);
-      }
-    });
+    return this.mutex.runExclusive(() =>
+      this.writeSnapshot(projectId).catch(() => this.store.setState({ [projectId]: 'failed' })),
+    );
   }
 
-  /** Also brings the list up to date. Never rejects: what cannot be written stays unsaved. */
+  /** Also brings the list up to date. */
   async saveAllProjects(): Promise<void> {
-    await Promise.allSettled([...this.snapshots.keys()].map(id => this.saveProject(id)));
+    await Promise.all([...this.snapshots.keys()].map(id => this.saveProject(id)));
     await this.repository.refreshIndex();
+  }
+
+  private async writeSnapshot(projectId: string): Promise<void> {
+    const snapshot = this.snapshots.get(projectId);
+    if (!snapshot) {
+      return;
+    }
+    const stored = serializeSettings(snapshot.settings, snapshot.notes);
+    await this.repository.saveSettings(projectId, stored);
+    if (this.snapshots.get(projectId) === snapshot) {
+      this.discardSnapshot(projectId);
+    } else {
+      // An edit made during the write is still unsaved.
+      this.store.setState({ [projectId]: 'saving' });
+    }
   }
 }

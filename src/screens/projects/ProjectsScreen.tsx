@@ -20,6 +20,7 @@ import { EmptyState } from './sections/EmptyState';
 import { ProjectDialog } from './sections/ProjectDialog';
 import { ProjectList } from './sections/ProjectList';
 import { ProjectsHeader } from './sections/ProjectsHeader';
+import { UnsavedEditsBanner } from './sections/UnsavedEditsBanner';
 
 export function ProjectsScreen({ navigation }: RootScreenProps<'Projects'>): ReactElement {
   const { library } = useProjectServices();
@@ -43,6 +44,7 @@ export function ProjectsScreen({ navigation }: RootScreenProps<'Projects'>): Rea
   return (
     <Screen>
       <ProjectsHeader onOpenSettings={() => navigation.navigate('Settings')} />
+      <UnsavedEditsBanner />
       {hasProjects && status === 'failed' && (
         <Banner tone="error" className="mx-4 mb-2" {...strings.errors['io-failed']}>
           <TextButton label={strings.common.tryAgain} onPress={library.loadProjects} />

@@ -4,9 +4,9 @@ import { AccessibilityInfo } from 'react-native';
 import { createFakeDevice } from '../../../../dev/fakes/fake-device';
 import { createFakeVideo } from '../../../../dev/fakes/fake-media';
 import { seedProject } from '../../../../dev/fakes/seed-project';
-import { pressControl } from '../../../../dev/testing/controls';
+import { adjustControl, pressControl } from '../../../../dev/testing/controls';
 import { renderApp } from '../../../../dev/testing/render-app';
-import { openProject } from '../../../../dev/testing/render-editor';
+import { openProject, renderEditor } from '../../../../dev/testing/render-editor';
 import { renderProjects } from '../../../../dev/testing/render-projects';
 
 jest.useFakeTimers();
@@ -65,6 +65,40 @@ describe('launch', () => {
 
     expect(await screen.findByText(STORAGE_ERROR)).toBeOnTheScreen();
     expect(screen.getByText('Take')).toBeOnTheScreen();
+  });
+});
+
+describe('after leaving the Editor with an edit that cannot be saved', () => {
+  const UNSAVED_TITLE = "Your latest changes aren't saved.";
+  let device;
+
+  beforeEach(async () => {
+    device = await renderEditor();
+    device.faults.failWhen(({ isWrite }) => isWrite);
+    await adjustControl('Retune Speed', 'increment');
+    await pressControl('button', 'Back');
+  });
+
+  it('says that the edit is not saved', async () => {
+    expect(await screen.findByText(UNSAVED_TITLE)).toBeOnTheScreen();
+  });
+
+  it('saves the edit on a retry', async () => {
+    await screen.findByText(UNSAVED_TITLE);
+    device.faults.clear();
+
+    await pressControl('button', 'Try again');
+
+    await waitFor(() => expect(screen.queryByText(UNSAVED_TITLE)).toBeNull());
+    expect(device.disk.findFiles('settings.json')).toHaveLength(1);
+  });
+
+  it('still holds the edit after Android mounts the app again', async () => {
+    await screen.unmountAsync();
+
+    await renderApp(device);
+
+    expect(await screen.findByText(UNSAVED_TITLE)).toBeOnTheScreen();
   });
 });
 
