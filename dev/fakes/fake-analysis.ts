@@ -1,4 +1,5 @@
 import type { AnalysisResult, DetectedNote } from '../../src/native/audio-module';
+import { convertMidiToHz } from '../synthesis/voice';
 
 /** A3 C4 E4 D4 C4 B3 A3 E4, repeated. */
 const MELODY_MIDI = [57, 60, 64, 62, 60, 59, 57, 64];
@@ -17,7 +18,7 @@ export function createFakeNotes(noteCount: number, durationSec: number): Detecte
       id,
       startSec: id * intervalSec,
       endSec: (id + SUNG_FRACTION) * intervalSec,
-      meanHz: 440 * 2 ** ((targetMidi - 69 + deviationCents / 100) / 12),
+      meanHz: convertMidiToHz(targetMidi + deviationCents / 100),
       targetMidi,
       deviationCents,
     };

@@ -1,7 +1,8 @@
 import type { DspEngine, EngineParams, MediaPlatform, Take } from '../native/audio-module';
+import { ignoreFailure } from '../native/errors';
 import type { ProjectPaths, RenderTarget, TaskOptions } from './audio-engine';
 import type { AudioDevice } from './source-probe';
-import { ignoreFailure, runNativeTask, scaleProgress } from './tasks';
+import { runNativeTask, scaleProgress } from './tasks';
 
 /** In bits per second. Transparent for stereo AAC-LC, and accepted by both platforms' encoders. */
 export const AAC_BIT_RATE = 256_000;

@@ -1,7 +1,8 @@
 export const SEMITONES_PER_OCTAVE = 12;
+export const CENTS_PER_SEMITONE = 100;
 
 /** Semitones above the tonic. */
-export const SCALE_INTERVALS = {
+const SCALE_INTERVALS = {
   major: [0, 2, 4, 5, 7, 9, 11],
   minor: [0, 2, 3, 5, 7, 8, 10],
   chromatic: [0, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11],

@@ -1,11 +1,11 @@
 import { Mutex } from 'async-mutex';
 import { memoize } from 'es-toolkit/function/memoize';
 
-import { AppError, getErrorCode } from '../native/errors';
+import { AppError, getErrorCode, ignoreFailure } from '../native/errors';
 import type { SourceInfo, SourcePaths, TaskOptions } from './audio-engine';
 import { MAX_IMPORT_DURATION_SEC } from './limits';
 import { probeSource, type AudioDevice, type SourceProbe } from './source-probe';
-import { ignoreFailure, runNativeTask } from './tasks';
+import { runNativeTask } from './tasks';
 
 /** Encoder delay and padding explain a decode that is this much shorter than its header says. */
 const MAX_MISSING_AUDIO_SEC = 0.5;

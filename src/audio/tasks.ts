@@ -77,8 +77,3 @@ export async function runNativeTask<Result, Progress>(
     unsubscribe();
   }
 }
-
-/** Waits for work whose failure costs nothing, such as cleanup that the next launch repeats. */
-export async function ignoreFailure(work: Promise<unknown> | undefined): Promise<void> {
-  await Promise.allSettled([work]);
-}

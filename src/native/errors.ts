@@ -35,3 +35,8 @@ export function getErrorCode(error: unknown): ErrorCode {
   const match = ERROR_CODE_PATTERN.exec(String(error));
   return match ? (match[1] as ErrorCode) : 'unknown';
 }
+
+/** Waits for work whose failure costs nothing, such as cleanup that the next launch repeats. */
+export async function ignoreFailure(work: Promise<unknown> | undefined): Promise<void> {
+  await Promise.allSettled([work]);
+}

@@ -1,7 +1,7 @@
 import type { AnalysisProgress, TaskOptions } from '../audio/audio-engine';
 import { computeInputGainDb } from '../audio/input-gain';
-import { ignoreFailure } from '../audio/tasks';
 import type { AnalysisResult } from '../native/audio-module';
+import { ignoreFailure } from '../native/errors';
 import type { Project } from './project';
 import type { ServiceContext } from './service-context';
 import { THUMBNAIL_FILE } from './storage/layout';

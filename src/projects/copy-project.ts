@@ -1,7 +1,7 @@
 import { AppError } from '../native/errors';
 import { createTimestamp, type Project } from './project';
 import type { ServiceContext } from './service-context';
-import { classifyFileErrors } from './storage/file-access';
+import { classifyFileErrors } from './storage/file-errors';
 import { PITCH_FRAMES_FILE } from './storage/layout';
 
 /** Creates an independent project with the same source, analysis and settings, and no exports. */

@@ -7,7 +7,7 @@ import { createUnanalyzedProject } from './project';
 import { deriveProjectName, shortenProjectName } from './project-name';
 import type { ServiceContext } from './service-context';
 import type { ProjectAnalyzer, ProjectImporter } from './services';
-import { classifyFileErrors } from './storage/file-access';
+import { classifyFileErrors } from './storage/file-errors';
 import { SOURCE_FILE_STEM } from './storage/layout';
 
 /** The copy's name until its container is known. iOS writes a library video as QuickTime. */

@@ -1,4 +1,4 @@
-import { ignoreFailure } from '../audio/tasks';
+import { ignoreFailure } from '../native/errors';
 import type { Analyzer } from './analyzer';
 import { copyProject } from './copy-project';
 import { createTimestamp, projectNameSchema } from './project';

@@ -1,12 +1,12 @@
 import type { SourceInfo } from '../audio/audio-engine';
-import { ignoreFailure } from '../audio/tasks';
 import type { MediaKind } from '../native/document-picker';
-import { AppError, getErrorCode, type ErrorCode } from '../native/errors';
+import { AppError, getErrorCode, ignoreFailure, type ErrorCode } from '../native/errors';
 import { createTimestamp, createUnanalyzedProject } from './project';
 import { shortenProjectName } from './project-name';
 import type { ServiceContext } from './service-context';
 import type { ProjectAnalyzer, RecordingDraft } from './services';
-import { classifyFileErrors, readFileSize } from './storage/file-access';
+import { readFileSize } from './storage/file-access';
+import { classifyFileErrors } from './storage/file-errors';
 import { createId, SOURCE_FILE_STEM } from './storage/layout';
 import type { ProjectDirectory } from './storage/project-directory';
 

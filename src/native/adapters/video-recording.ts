@@ -5,7 +5,7 @@ import type {
 } from 'react-native-vision-camera';
 
 import type { RecordingEnd } from '../audio-module';
-import { AppError } from '../errors';
+import { AppError, ignoreFailure } from '../errors';
 
 /** The code of AVError.diskFull, and CameraX's name for the same error. */
 const DISK_FULL_PATTERN = /-11807|ERROR_INSUFFICIENT_STORAGE/;
@@ -42,7 +42,7 @@ export class VideoRecording {
   async stop(): Promise<void> {
     this.isStopRequested = true;
     // Android rejects if the recording has just ended by itself, which `record` reports.
-    await Promise.allSettled([this.recorder?.stopRecording()]);
+    await ignoreFailure(this.recorder?.stopRecording());
   }
 
   getDurationSec(): number {

@@ -3,7 +3,7 @@ import { createFakeVideo } from '../../../dev/fakes/fake-media';
 import { seedProject } from '../../../dev/fakes/seed-project';
 import {
   analyzeAgain,
-  damageFiles,
+  truncateFiles,
   deleteFiles,
   getRows,
   getSettings,
@@ -28,7 +28,7 @@ beforeEach(async () => {
 test.each(['settings.json', 'settings.backup.json', 'project.json', 'project.backup.json'])(
   'loses nothing if %s is damaged',
   async fileName => {
-    damageFiles(device, fileName);
+    truncateFiles(device, fileName);
 
     const session = await app.openSession(projectId);
 
@@ -37,7 +37,7 @@ test.each(['settings.json', 'settings.backup.json', 'project.json', 'project.bac
 );
 
 describe('with both copies of the settings damaged', () => {
-  beforeEach(() => damageFiles(device, '/settings.'));
+  beforeEach(() => truncateFiles(device, '/settings.'));
 
   test('opens with the defaults', async () => {
     const session = await app.openSession(projectId);
@@ -53,7 +53,7 @@ describe('with both copies of the settings damaged', () => {
 });
 
 test('opens a project beside one whose files are all damaged', async () => {
-  damageFiles(device, await seedProject(device));
+  truncateFiles(device, await seedProject(device));
   device.disk.keyValues.clear();
 
   const session = await reopenAfterRelaunch(app, projectId);
@@ -74,7 +74,7 @@ test('does not mistake a failed read of the settings for their loss', async () =
 });
 
 describe.each(['analysis.json', 'pitch-frames.bin', '/project.'])('with %s damaged', text => {
-  beforeEach(() => damageFiles(device, text));
+  beforeEach(() => truncateFiles(device, text));
 
   test('asks for another analysis', async () => {
     await expect(app.openSession(projectId)).rejects.toThrow('[corrupt-analysis]');
@@ -115,7 +115,7 @@ test('decodes the source again if the system emptied the cache', async () => {
 });
 
 test('opens on a retry if the decoded audio is damaged', async () => {
-  damageFiles(device, '/decoded/');
+  truncateFiles(device, '/decoded/');
   await expect(app.openSession(projectId)).rejects.toThrow();
 
   await expect(app.openSession(projectId)).resolves.toMatchObject({ project: { id: projectId } });

@@ -53,10 +53,10 @@ test.each([
     ({ disk }) => disk.keyValues.set('project-index', '{"formatVersion":1,"entries":[7]}'),
   ],
   ['unreadable', ({ faults }) => faults.failWhen(({ target }) => target === 'project-index')],
-])('lists the projects if the index is %s', async (_description, spoilIndex) => {
+])('lists the projects if the index is %s', async (_description, corruptIndex) => {
   const { app } = await launchWithProject(createFakeVideo());
   const device = app.device.relaunch();
-  spoilIndex(device);
+  corruptIndex(device);
 
   expect(getRows(await launchApp(device))).toEqual(getRows(app));
 });

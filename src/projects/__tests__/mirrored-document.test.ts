@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import { createFakeDevice } from '../../../dev/fakes/fake-device';
 import { MirroredDocument } from '../storage/mirrored-document';
-import { damageFiles } from './test-app';
+import { truncateFiles } from './test-app';
 
 function openDocument({ fileStore }) {
   const pathStem = `${fileStore.documentDirectory}/counter`;
@@ -19,7 +19,7 @@ test.each([
   async (fileName, operationIndex, expectedCount) => {
     const device = createFakeDevice();
     await openDocument(device).write({ count: 1 });
-    damageFiles(device, fileName);
+    truncateFiles(device, fileName);
     device.faults.scheduleFault({ type: 'terminate', operationIndex, completedFraction: 0.5 });
 
     await Promise.allSettled([openDocument(device).write({ count: 2 })]);

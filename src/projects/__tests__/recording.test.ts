@@ -1,7 +1,7 @@
 import { createFakeDevice } from '../../../dev/fakes/fake-device';
 import { createFakeAudio, createFakeVideo, encodeFakeMedia } from '../../../dev/fakes/fake-media';
 import { waitForJob } from '../../../dev/fakes/seed-project';
-import { damageFiles, deleteFiles, getRows, launchApp, relaunchApp } from './test-app';
+import { truncateFiles, deleteFiles, getRows, launchApp, relaunchApp } from './test-app';
 
 const CAMERA_VIDEO = createFakeVideo({ container: 'mov' });
 const VIDEO_PACKETS = 'x'.repeat(200_000);
@@ -97,10 +97,10 @@ test('keeps a long video whose first probe fails as unsupported-format', async (
 
 test.each([
   ['missing', deleteFiles],
-  ['only a header', damageFiles],
-])('rejects a take whose file is %s, and leaves nothing', async (_description, spoilFiles) => {
+  ['only a header', truncateFiles],
+])('rejects a take whose file is %s, and leaves nothing', async (_description, corruptFiles) => {
   const { device, draft } = await recordTake(CAMERA_VIDEO);
-  spoilFiles(device, 'source.');
+  corruptFiles(device, 'source.');
 
   await expect(draft.save()).rejects.toThrow('[empty-recording]');
   expect(device.disk.findFiles('/')).toEqual([]);
@@ -160,7 +160,7 @@ describe('after a crash', () => {
 
   test('recovers a take whose name is lost', async () => {
     const { app, device } = await recordTake();
-    damageFiles(device, '/project.');
+    truncateFiles(device, '/project.');
 
     expect(getRows(await relaunchApp(app))).toMatchObject([
       { name: 'Recovered take', durationSec: 3 },
@@ -188,7 +188,7 @@ describe('after a crash', () => {
 
   test('removes a video that is only a header', async () => {
     const { app, device } = await recordTake(CAMERA_VIDEO);
-    damageFiles(device, 'source.');
+    truncateFiles(device, 'source.');
 
     await relaunchApp(app);
 

@@ -64,7 +64,7 @@ export function getSettings(session) {
 }
 
 /** Truncates each file whose path contains `text`. */
-export function damageFiles({ disk }, text) {
+export function truncateFiles({ disk }, text) {
   disk.findFiles(text).forEach(path => disk.writeFile(path, disk.readFile(path).slice(0, 20)));
 }
 

@@ -1,14 +1,14 @@
 import type { ExportFormat, TaskOptions } from '../../audio/audio-engine';
-import { ignoreFailure, subscribeToAbort, throwIfAborted } from '../../audio/tasks';
+import { subscribeToAbort, throwIfAborted } from '../../audio/tasks';
 import type { EngineParams } from '../../native/audio-module';
 import type { Device } from '../../native/device';
-import { AppError } from '../../native/errors';
+import { AppError, ignoreFailure } from '../../native/errors';
 import type { DeliveryOutcome, OutgoingFile } from '../../native/share-sheet';
 import { createTimestamp } from '../project';
 import type { ServiceContext } from '../service-context';
 import type { ExportDestination, ExportRequest, ProjectSession } from '../services';
 import type { ExportRecord } from '../storage/export-record';
-import { classifyFileErrors } from '../storage/file-access';
+import { classifyFileErrors } from '../storage/file-errors';
 import { createId } from '../storage/layout';
 import type { ProjectRepository } from '../storage/project-repository';
 import { createExportFileName } from './export-file-name';
@@ -96,12 +96,12 @@ export function createExporter(
   getParams: () => EngineParams,
   sessionSignal: AbortSignal,
 ): ProjectSession['exportProject'] {
-  let latest: { controller: AbortController; outcome: Promise<DeliveryOutcome> } | undefined;
+  let runningExport: { controller: AbortController; outcome: Promise<DeliveryOutcome> } | undefined;
 
   return ({ format, destination }, { signal, onProgress } = {}) => {
     // A double tap joins the running export.
-    if (latest && !latest.controller.signal.aborted) {
-      return latest.outcome;
+    if (runningExport && !runningExport.controller.signal.aborted) {
+      return runningExport.outcome;
     }
     const controller = new AbortController();
     const subscriptions = [signal, sessionSignal].map(parentSignal =>
@@ -116,12 +116,12 @@ export function createExporter(
     const outcome = runExport(context, job, { signal: controller.signal, onProgress }).finally(
       () => {
         subscriptions.forEach(unsubscribe => unsubscribe());
-        if (latest?.controller === controller) {
-          latest = undefined;
+        if (runningExport?.controller === controller) {
+          runningExport = undefined;
         }
       },
     );
-    latest = { controller, outcome };
+    runningExport = { controller, outcome };
     return outcome;
   };
 }

@@ -1,6 +1,6 @@
 import { createEngineParams } from '../../audio/engine-params';
-import { ignoreFailure, subscribeToAbort, throwIfAborted } from '../../audio/tasks';
-import { getErrorCode } from '../../native/errors';
+import { subscribeToAbort, throwIfAborted } from '../../audio/tasks';
+import { getErrorCode, ignoreFailure } from '../../native/errors';
 import type { Analyzer } from '../analyzer';
 import type { ServiceContext } from '../service-context';
 import type { ProjectSession } from '../services';

@@ -40,25 +40,25 @@ export function createSettingsHistory(
   initialSettings: Settings,
   onChange: (state: HistoryState) => void,
 ): SettingsHistory {
-  const tracked = createStore<Settings>()(
+  const trackedStore = createStore<Settings>()(
     temporal(() => setExpert(initialSettings, false), { limit: MAX_UNDO_STEPS, equality: isEqual }),
   );
-  const { pause, resume, undo, redo } = tracked.temporal.getState();
+  const { pause, resume, undo, redo } = trackedStore.temporal.getState();
   let settings = initialSettings;
   let groupStart: Settings | undefined;
 
   function publishState(): void {
-    const { pastStates, futureStates } = tracked.temporal.getState();
+    const { pastStates, futureStates } = trackedStore.temporal.getState();
     onChange({ settings, canUndo: pastStates.length > 0, canRedo: futureStates.length > 0 });
   }
 
   /** Replays the group as a single change, which is no step if the drag ended where it began. */
   function endGroup(): void {
     if (groupStart) {
-      const groupEnd = tracked.getState();
-      tracked.setState(groupStart);
+      const groupEnd = trackedStore.getState();
+      trackedStore.setState(groupStart);
       resume();
-      tracked.setState(groupEnd);
+      trackedStore.setState(groupEnd);
       groupStart = undefined;
       publishState();
     }
@@ -67,7 +67,10 @@ export function createSettingsHistory(
   function moveInHistory(move: () => void): void {
     endGroup();
     move();
-    settings = shareUnchangedParts(settings, setExpert(tracked.getState(), settings.tune.expert));
+    settings = shareUnchangedParts(
+      settings,
+      setExpert(trackedStore.getState(), settings.tune.expert),
+    );
     publishState();
   }
 
@@ -75,12 +78,12 @@ export function createSettingsHistory(
     getSettings: () => settings,
     applyChanges(changes) {
       settings = shareUnchangedParts(settings, { ...settings, ...changes });
-      tracked.setState(setExpert(settings, false));
+      trackedStore.setState(setExpert(settings, false));
       publishState();
     },
     beginGroup() {
       endGroup();
-      groupStart = tracked.getState();
+      groupStart = trackedStore.getState();
       pause();
     },
     endGroup,

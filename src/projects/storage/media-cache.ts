@@ -1,4 +1,4 @@
-import { ignoreFailure } from '../../audio/tasks';
+import { ignoreFailure } from '../../native/errors';
 import type { FileStore } from '../../native/file-store';
 import { listEntries } from './file-access';
 import type { StorageLayout } from './layout';

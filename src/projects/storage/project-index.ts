@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
-import { ignoreFailure } from '../../audio/tasks';
 import type { Device } from '../../native/device';
+import { ignoreFailure } from '../../native/errors';
 import { parseJson } from './file-access';
 import {
   createUnreadableEntry,

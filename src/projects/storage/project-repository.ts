@@ -1,10 +1,10 @@
 import { Mutex } from 'async-mutex';
 
-import { ignoreFailure } from '../../audio/tasks';
-import { getErrorCode } from '../../native/errors';
+import { getErrorCode, ignoreFailure } from '../../native/errors';
 import type { FileStore } from '../../native/file-store';
 import { createTimestamp, type Project } from '../project';
-import { classifyFileErrors, listEntries, readJson } from './file-access';
+import { listEntries, readJson } from './file-access';
+import { classifyFileErrors } from './file-errors';
 import {
   createNewerFormatEntry,
   failUnfinishedAnalysis,

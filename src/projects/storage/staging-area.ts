@@ -1,7 +1,7 @@
-import { ignoreFailure } from '../../audio/tasks';
+import { ignoreFailure } from '../../native/errors';
 import type { FileStore } from '../../native/file-store';
 import type { Project } from '../project';
-import { classifyFileErrors } from './file-access';
+import { classifyFileErrors } from './file-errors';
 import { createId, type StorageLayout } from './layout';
 import type { ProjectDirectory } from './project-directory';
 import type { ProjectRepository } from './project-repository';

@@ -1,8 +1,7 @@
 import { createStore } from 'zustand';
 
-import { ignoreFailure } from '../../audio/tasks';
 import type { RecordingEnd } from '../../native/audio-module';
-import { getErrorCode, type ErrorCode } from '../../native/errors';
+import { getErrorCode, ignoreFailure, type ErrorCode } from '../../native/errors';
 import type { RecordingDraft } from '../../projects/services';
 import type { CaptureSource } from './capture-source';
 

@@ -1,7 +1,7 @@
 import { clamp } from 'es-toolkit/math/clamp';
 
-import { ignoreFailure } from '../../../../audio/tasks';
 import type { PlayerState } from '../../../../native/audio-module';
+import { ignoreFailure } from '../../../../native/errors';
 import type { VideoHandle } from '../../../../native/video-view';
 import { coalesceCalls } from '../../coalesce-calls';
 
