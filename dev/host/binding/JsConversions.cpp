@@ -183,6 +183,8 @@ Napi::Value convertToJs(Napi::Env env, const PitchReading& reading) {
   object.Set("targetMidi", reading.targetMidi);
   object.Set("sungCents", reading.sungCents);
   object.Set("tunedCents", reading.tunedCents);
+  object.Set("sungCenterCents", reading.sungCenterCents);
+  object.Set("tunedCenterCents", reading.tunedCenterCents);
   return object;
 }
 
