@@ -25,6 +25,11 @@ export function formatDuration(durationSec: number): string {
   return `${Math.floor(wholeSec / 60)}:${String(wholeSec % 60).padStart(2, '0')}`;
 }
 
+/** "1:48.3", because several notes can start in one second. */
+export function formatNoteTime(timeSec: number): string {
+  return `${formatDuration(timeSec)}.${Math.floor(timeSec * 10) % 10}`;
+}
+
 /** "0.4 MB", "64 MB" or "1.2 GB". */
 export function formatBytes(byteCount: number): string {
   if (byteCount >= BYTES_PER_GIGABYTE) {

@@ -1,4 +1,11 @@
-import { formatBytes, formatCents, formatDb, formatDuration, formatKey } from '../format';
+import {
+  formatBytes,
+  formatCents,
+  formatDb,
+  formatDuration,
+  formatKey,
+  formatNoteTime,
+} from '../format';
 
 test.each([
   [-28.4, '−28¢'],
@@ -21,6 +28,14 @@ test.each([
   [240.05, '4:00'],
 ])('formats %d s as %s', (durationSec, expected) => {
   expect(formatDuration(durationSec)).toBe(expected);
+});
+
+test.each([
+  [0, '0:00.0'],
+  [59.99, '0:59.9'],
+  [108.3, '1:48.3'],
+])('formats a note at %d s as %s', (timeSec, expected) => {
+  expect(formatNoteTime(timeSec)).toBe(expected);
 });
 
 test.each([

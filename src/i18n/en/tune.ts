@@ -39,6 +39,7 @@ export const tune = {
   },
   notes: {
     title: 'Notes',
+    hint: 'Auto tunes a note, Bypass leaves it as sung, and Force moves it to a pitch you pick. Tap a note to hear it.',
     goToCurrent: 'Go to current note',
     formatPlayNote: (name: string, time: string, deviation: string): string =>
       `Hear ${name} at ${time}, sung ${deviation}`,

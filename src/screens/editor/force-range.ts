@@ -1,7 +1,5 @@
-import { SEMITONES_PER_OCTAVE } from '../../audio/scales';
+import { CENTS_PER_SEMITONE, SEMITONES_PER_OCTAVE } from '../../audio/scales';
 import type { NoteTarget } from '../../native/audio-module';
-
-export const CENTS_PER_SEMITONE = 100;
 
 /** The semitone nearest to the note as it was sung. */
 export function getSungMidi({ targetMidi, deviationCents }: NoteTarget): number {

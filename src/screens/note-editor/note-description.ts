@@ -1,8 +1,8 @@
-import type { MusicalKey } from '../../audio/scales';
+import { CENTS_PER_SEMITONE, type MusicalKey } from '../../audio/scales';
 import { strings } from '../../i18n';
 import { formatNote } from '../../i18n/format';
 import type { NoteTarget } from '../../native/audio-module';
-import { CENTS_PER_SEMITONE, getSungMidi } from '../editor/force-range';
+import { getSungMidi } from '../editor/force-range';
 
 /** "sung 28¢ flat", or "sung D4, 28¢ flat" if the note was sung nearer to another pitch than `midi`. */
 export function describeSungPitch(

@@ -1,8 +1,8 @@
 import type { GraphScale } from '../editor/components/pitch-graph/graph-geometry';
 import { MIN_REGULAR_WINDOW_HEIGHT } from '../editor/sections/monitor/monitor-layout';
 
-/** The scale at zoom level 0: about one phrase across a phone. */
-export const NOTE_EDITOR_SCALE: GraphScale = { pointsPerSec: 90, pointsPerSemitone: 30 };
+/** The scale at zoom level 0: a syllable of a quarter second is as wide as its lane is high. */
+export const NOTE_EDITOR_SCALE: GraphScale = { pointsPerSec: 120, pointsPerSemitone: 30 };
 
 /** The lowest level at which neighboring lanes fit their labels. */
 export const MIN_ZOOM_LEVEL = -3;

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { createFakeNotes } from '../../../../dev/fakes/fake-analysis';
 import { createFakeDevice } from '../../../../dev/fakes/fake-device';
 import { createFakeVideo } from '../../../../dev/fakes/fake-media';
 import { seedProject } from '../../../../dev/fakes/seed-project';
@@ -126,6 +127,14 @@ describe('header', () => {
 });
 
 describe('transport', () => {
+  it('starts just before the first note after a long silence', async () => {
+    const notes = [{ ...createFakeNotes(1, 1)[0], startSec: 8, endSec: 9 }];
+
+    const { dspEngine } = await renderEditor({ analysis: { notes } });
+
+    expect(dspEngine.playerState.positionSec).toBeCloseTo(7.6);
+  });
+
   /** The fake take lasts 12 s, and its waveform gets 25 pt per second. */
   async function dragOnWaveform(timesSec) {
     await setTouchWidth('Position', 12 * 25 + 2 * WAVEFORM_MARGIN);
@@ -233,12 +242,24 @@ describe('monitor', () => {
     expect(await findDial('A3, −30¢')).toBeOnTheScreen();
   });
 
+  it("prints the note's deviation, not its scoop's", async () => {
+    const { dspEngine } = await renderEditor();
+    const state = await dspEngine.getPlayerState();
+    const pitch = { ...state.pitch, sungCents: -90, tunedCents: -45 };
+    jest.spyOn(dspEngine, 'getPlayerState').mockResolvedValue({ ...state, isPlaying: true, pitch });
+
+    await pressControl('button', 'Play');
+
+    await findDial('A3, −45¢');
+    expect(screen.getByText('−30¢')).toBeOnTheScreen();
+  });
+
   it('rests the dial between notes', async () => {
     const { dspEngine } = await renderEditor();
     await findDial('A3, 0¢');
     await pressControl('button', 'Play');
 
-    dspEngine.playerState.positionSec = 1.3;
+    dspEngine.playerState.positionSec = 1.45;
 
     expect(await findDial('No note')).toBeOnTheScreen();
   });

@@ -274,7 +274,7 @@ describe('Expert', () => {
   it('plays a note that is pressed', async () => {
     const { dspEngine } = await renderEditor(EXPERT);
 
-    await pressControl('button', 'Hear C4 at 0:01, sung +22¢');
+    await pressControl('button', 'Hear C4 at 0:01.5, sung +22¢');
 
     expect(dspEngine.player.playedRange).toEqual({ startSec: 1.5, endSec: 2.7 });
   });

@@ -22,7 +22,9 @@ async function openProject(
   subscribeToAbort(signal, session.close);
   const noteTargets = await createNoteTargetStore(session, signal);
   throwIfAborted(signal);
-  return { session, noteTargets, playback: createPlayback(session, signal) };
+  const playback = createPlayback(session, signal);
+  playback.seekToSinging();
+  return { session, noteTargets, playback };
 }
 
 /** Keeps the project open while the component is mounted. */

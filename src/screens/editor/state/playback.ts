@@ -7,9 +7,17 @@ import { subscribeToAbort } from '../../../audio/tasks';
 import type { PlaybackSource, PlayerState, TimeRange } from '../../../native/audio-module';
 import { getErrorCode, type ErrorCode } from '../../../native/errors';
 import type { ProjectSession, ReadonlyStore } from '../../../projects/services';
+import { findNearestNote, getDistanceSec } from '../components/pitch-graph/note-search';
+import { getDisplayedPitch } from './displayed-pitch';
 
 /** A number that changes faster than this cannot be read. */
 const READOUT_INTERVAL_MS = 250;
+
+/** A note that is farther from the playhead may be outside the graph. */
+const MAX_NOTE_DISTANCE_SEC = 1;
+
+/** The breath before a note. */
+const PRE_ROLL_SEC = 0.4;
 
 const INITIAL_PLAYER_STATE: PlayerState = {
   isPlaying: false,
@@ -41,6 +49,8 @@ export interface Playback {
   pause(): void;
   /** `positionSec` is clamped to the take. */
   seek(positionSec: number): void;
+  /** Moves a playhead that is paused in a long rest to just before the nearest note. */
+  seekToSinging(): void;
   setSource(source: PlaybackSource): void;
   setLoopRegion(loopRegion: TimeRange | undefined): void;
   dismissError(): void;
@@ -51,6 +61,7 @@ export function createPlayback(
   { player, analysis }: ProjectSession,
   signal: AbortSignal,
 ): Playback {
+  const { notes, durationSec } = analysis;
   const positionSec = makeMutable(0);
   const playerState = makeMutable(INITIAL_PLAYER_STATE);
   const store = createStore<PlaybackState>(() => ({
@@ -61,10 +72,11 @@ export function createPlayback(
   }));
   let readoutTimeMs = 0;
 
-  function publishState(state: PlayerState): void {
+  function publishState(engineState: PlayerState): void {
+    const { readout } = store.getState();
+    const state = { ...engineState, pitch: getDisplayedPitch(engineState, readout.pitch, notes) };
     positionSec.value = state.positionSec;
     playerState.value = state;
-    const { readout } = store.getState();
     const isSameNotePlaying =
       state.isPlaying && readout.isPlaying && state.pitch?.noteId === readout.pitch?.noteId;
     if (!isSameNotePlaying || Date.now() - readoutTimeMs >= READOUT_INTERVAL_MS) {
@@ -75,6 +87,24 @@ export function createPlayback(
 
   function countPlayOrSeek(): void {
     store.setState(state => ({ playOrSeekCount: state.playOrSeekCount + 1 }));
+  }
+
+  function seek(requestedSec: number): void {
+    const clampedSec = clamp(requestedSec, 0, durationSec);
+    positionSec.value = clampedSec;
+    countPlayOrSeek();
+    player.seek(clampedSec);
+  }
+
+  function seekToSinging(): void {
+    const { isPlaying, readout } = store.getState();
+    if (isPlaying || notes.length === 0) {
+      return;
+    }
+    const note = findNearestNote(notes, readout.positionSec);
+    if (getDistanceSec(note, readout.positionSec) > MAX_NOTE_DISTANCE_SEC) {
+      seek(note.startSec - PRE_ROLL_SEC);
+    }
   }
 
   function dismissError(): void {
@@ -97,12 +127,8 @@ export function createPlayback(
     },
     playRange: range => player.playRange(range).then(dismissError, publishError),
     pause: () => player.pause(),
-    seek(requestedSec) {
-      const clampedSec = clamp(requestedSec, 0, analysis.durationSec);
-      positionSec.value = clampedSec;
-      countPlayOrSeek();
-      player.seek(clampedSec);
-    },
+    seek,
+    seekToSinging,
     setSource(source) {
       player.setAB(source);
       store.setState({ source });

@@ -2,7 +2,9 @@ import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
-import { pressControl } from '../../../../dev/testing/controls';
+import { createFakeNotes } from '../../../../dev/fakes/fake-analysis';
+import { createFakeAudio } from '../../../../dev/fakes/fake-media';
+import { adjustControl, pressControl } from '../../../../dev/testing/controls';
 import { advanceFrames } from '../../../../dev/testing/frames';
 import { renderEditor } from '../../../../dev/testing/render-editor';
 import type { ProjectSession } from '../../../projects/services';
@@ -87,8 +89,21 @@ describe('selection', () => {
     await renderNoteEditor();
 
     expect(
-      screen.getByRole('button', { name: 'Hear A3 at 0:00, sung 30¢ flat' }),
+      screen.getByRole('button', { name: 'Hear A3 at 0:00.0, sung 30¢ flat' }),
     ).toBeOnTheScreen();
+  });
+
+  it('moves a playhead in a long rest to the selected note', async () => {
+    const { dspEngine } = await renderEditor({
+      media: createFakeAudio({ durationSec: 240 }),
+      analysis: { notes: createFakeNotes(2, 2) },
+    });
+    await adjustControl('Position', 'increment');
+    await advanceFrames();
+
+    await pressControl('button', 'Edit notes');
+
+    expect(dspEngine.playerState.positionSec).toBeCloseTo(0.6);
   });
 
   it('selects a tapped note', async () => {
@@ -96,13 +111,13 @@ describe('selection', () => {
 
     await tapGraph(SECOND_NOTE);
 
-    expect(screen.getByText('0:01 · sung 22¢ sharp')).toBeOnTheScreen();
+    expect(screen.getByText('0:01.5 · sung 22¢ sharp')).toBeOnTheScreen();
   });
 
   it('plays a note that a tap misses by less than half a touch target', async () => {
     const { dspEngine } = await renderNoteEditor();
 
-    await tapGraph({ timeSec: 1.3, midi: 60.7 });
+    await tapGraph({ timeSec: 1.35, midi: 60.7 });
 
     expect(dspEngine.player?.playedRange).toEqual({ startSec: 1.5, endSec: 2.7 });
   });
@@ -238,7 +253,7 @@ describe('editing with buttons', () => {
 
     await pressControl('button', 'Up a semitone');
 
-    expect(screen.getByText('0:00 · sung A3, 30¢ flat')).toBeOnTheScreen();
+    expect(screen.getByText('0:00.0 · sung A3, 30¢ flat')).toBeOnTheScreen();
   });
 
   it('bypasses the selected note', async () => {
@@ -273,6 +288,12 @@ describe('editing with buttons', () => {
 });
 
 describe('viewport', () => {
+  it('opens centered between the A3 and the C4 near the playhead', async () => {
+    await renderNoteEditor();
+
+    expect(readViewport().midi).toBeCloseTo(58.5);
+  });
+
   it('pans in time with a horizontal drag, even from a note', async () => {
     await renderNoteEditor();
 

@@ -10,7 +10,7 @@ import { Card } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
 import { strings } from '../../../i18n';
-import { formatDuration, formatNote, joinDetails } from '../../../i18n/format';
+import { formatNote, formatNoteTime, joinDetails } from '../../../i18n/format';
 import { NoteOverrideControl } from '../../editor/components/NoteOverrideControl';
 import { useNoteMidi } from '../../editor/components/pitch-graph/note-pitch';
 import { useMusicalKey, useNoteTarget, useSession } from '../../editor/editor-context';
@@ -28,7 +28,7 @@ export function NotePanel({ commands }: { commands: NoteCommands }): ReactElemen
   const midi = useNoteMidi(noteId);
   const { minMidi, maxMidi } = getForceRange(target);
   const name = formatNote(midi, musicalKey);
-  const time = formatDuration(notes[noteId].startSec);
+  const time = formatNoteTime(notes[noteId].startSec);
   const sungPitch = describeSungPitch(target, midi, musicalKey);
   const text = strings.noteEditor;
 

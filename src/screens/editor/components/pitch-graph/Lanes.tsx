@@ -11,6 +11,7 @@ import { Text } from '../../../../components/Text';
 import { formatNote } from '../../../../i18n/format';
 import { useMusicalKey, usePlaybackState } from '../../editor-context';
 import { getLaneFrame, type GraphScale } from './graph-geometry';
+import { selectLabeledClasses } from './lane-labels';
 
 /** C1 to C7: the tracked range, and the octave by which Force can leave it. */
 const LANE_PITCHES = range(24, 97);
@@ -18,23 +19,37 @@ const LANE_PITCHES = range(24, 97);
 /** Lanes are wider than the screen, so that they still cross it while a pinch shrinks them. */
 const LANE_WIDTH_FACTOR = 2;
 
-/** One labeled band for each note of the scale. */
-export const Lanes = memo(({ scale }: { scale: GraphScale }): ReactElement[] => {
+function listLanePitches(pitchClasses: number[]): number[] {
+  return LANE_PITCHES.filter(midi => pitchClasses.includes(midi % SEMITONES_PER_OCTAVE));
+}
+
+/** One band for each note of the scale. The labels come last, so that no band covers one. */
+export const Lanes = memo(({ scale }: { scale: GraphScale }): ReactElement => {
   const musicalKey = useMusicalKey();
   const width = useWindowDimensions().width * LANE_WIDTH_FACTOR;
   const pitchClasses = getScalePitchClasses(musicalKey);
+  const labeledClasses = selectLabeledClasses(pitchClasses, scale.pointsPerSemitone);
 
-  return LANE_PITCHES.filter(midi => pitchClasses.includes(midi % SEMITONES_PER_OCTAVE)).map(
-    midi => (
-      <View
-        key={midi}
-        testID={`lane-${midi}`}
-        className="absolute flex-row items-center border-y-[0.5px] border-canvas bg-foreground/5 pl-2.5"
-        style={[getLaneFrame(midi, scale), { width }]}
-      >
-        <LaneLabel midi={midi} musicalKey={musicalKey} />
-      </View>
-    ),
+  return (
+    <>
+      {listLanePitches(pitchClasses).map(midi => (
+        <View
+          key={midi}
+          testID={`lane-${midi}`}
+          className="absolute border-y-[0.5px] border-canvas bg-foreground/5"
+          style={[getLaneFrame(midi, scale), { width }]}
+        />
+      ))}
+      {listLanePitches(labeledClasses).map(midi => (
+        <View
+          key={midi}
+          className="absolute flex-row items-center pl-2.5"
+          style={[getLaneFrame(midi, scale), { width }]}
+        >
+          <LaneLabel midi={midi} musicalKey={musicalKey} />
+        </View>
+      ))}
+    </>
   );
 });
 

@@ -8,8 +8,8 @@ import { useVoiceCenter } from './useVoiceCenter';
 /** About five seconds across a phone. */
 export const POINTS_PER_SEC = 72;
 
-/** In points. A lower lane cannot fit its label. */
-const MIN_LANE_HEIGHT = 11;
+/** In points. The graph then spans an octave, which holds nearly every phrase. */
+const MIN_LANE_HEIGHT = 8;
 
 /** The monitor's graph: a whole number of lanes, centered on the playhead. The take must have a note. */
 export function PitchGraph({ height }: { height: number }): ReactElement {
@@ -21,6 +21,5 @@ export function PitchGraph({ height }: { height: number }): ReactElement {
   );
   const centerMidi = useVoiceCenter(laneCount, true);
   const zoomLevel = useSharedValue(0);
-  // The key remounts the canvas if the window is resized, because its `baseScale` must be constant.
-  return <GraphCanvas key={height} viewport={{ baseScale, centerSec, centerMidi, zoomLevel }} />;
+  return <GraphCanvas viewport={{ baseScale, centerSec, centerMidi, zoomLevel }} />;
 }

@@ -26,7 +26,7 @@ export function useVoiceCenter(
     if (!isFollowing) {
       return;
     }
-    let destinationMidi = centerMidi.value;
+    let destinationMidi: number | undefined;
 
     function followVoice(): void {
       const { positionSec } = store.getState().readout;

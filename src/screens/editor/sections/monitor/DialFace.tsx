@@ -48,7 +48,7 @@ const LAYER_PROPS = {
 } as const;
 
 /** Rests at 0 between notes. */
-function useDialCents(field: 'sungCents' | 'tunedCents'): DerivedValue<number> {
+function useDialCents(field: 'sungCents' | 'tunedCents' | 'sungCenterCents'): DerivedValue<number> {
   const { playerState } = usePlayback();
   return useDerivedValue(() => {
     const cents = playerState.value.pitch?.[field] ?? 0;
@@ -56,23 +56,23 @@ function useDialCents(field: 'sungCents' | 'tunedCents'): DerivedValue<number> {
   });
 }
 
-/** The needle shows the audible pitch, the dot the sung pitch, and the arc the correction. */
+/** The needle shows the audible pitch, and the dot and its arc how far off the note was sung. */
 export function DialFace(): ReactElement {
   const palette = usePalette();
   const { playerState } = usePlayback();
   const source = usePlaybackState(state => state.source);
-  const sungCents = useDialCents('sungCents');
+  const dotCents = useDialCents('sungCenterCents');
   const needleCents = useDialCents(AUDIBLE_CENTS_FIELDS[source]);
   const noteOpacity = useDerivedValue(() =>
     withSpring(playerState.value.pitch ? 1 : 0, INDICATOR_SPRING),
   );
 
-  const correctionProps = useAnimatedProps(() => ({
-    d: createArcPath(sungCents.value, needleCents.value),
+  const deviationProps = useAnimatedProps(() => ({
+    d: createArcPath(dotCents.value, 0),
   }));
   const dotStyle = useAnimatedStyle(() => ({
     opacity: noteOpacity.value,
-    transform: [{ rotate: `${(sungCents.value * DEGREES_PER_CENT).toFixed(2)}deg` }],
+    transform: [{ rotate: `${(dotCents.value * DEGREES_PER_CENT).toFixed(2)}deg` }],
   }));
   const needleStyle = useAnimatedStyle(() => ({
     opacity: Math.max(0.4, noteOpacity.value),
@@ -84,7 +84,7 @@ export function DialFace(): ReactElement {
       <Svg {...LAYER_PROPS}>
         <Path d={RIM_PATH} stroke={palette.control} />
         <Path d={TICKS_PATH} stroke={palette.inactive} strokeWidth={1} />
-        <AnimatedPath animatedProps={correctionProps} stroke={palette.sung} strokeOpacity={0.45} />
+        <AnimatedPath animatedProps={deviationProps} stroke={palette.sung} strokeOpacity={0.45} />
         <Path d={IN_TUNE_PATH} stroke={palette.success} />
       </Svg>
       <Animated.View testID="dial-needle" style={[StyleSheet.absoluteFill, needleStyle]}>

@@ -55,7 +55,7 @@ interface CentsReadoutProps {
 function CentsReadout({ kind, isLarge = false }: CentsReadoutProps): ReactElement {
   const text = strings.editor.monitor;
   const value = usePlaybackState(({ readout: { pitch } }) =>
-    pitch ? formatCents(pitch[`${kind}Cents`]) : text.noValue,
+    pitch ? formatCents(pitch[`${kind}CenterCents`]) : text.noValue,
   );
   return (
     <View accessible className={`flex-1 items-center justify-center ${isLarge ? 'pt-5' : 'pt-0'}`}>

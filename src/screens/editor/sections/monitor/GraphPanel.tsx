@@ -5,16 +5,19 @@ import { Pressable, View } from 'react-native';
 import { IconButton } from '../../../../components/IconButton';
 import { strings } from '../../../../i18n';
 import { PitchGraph } from '../../components/pitch-graph/PitchGraph';
+import { usePlayback } from '../../editor-context';
 import { useEditorNavigation } from '../../routes';
 import type { MonitorLayout } from './monitor-layout';
 
 /** The graph and its expand button. A video leaves no room for the button beside the dial. */
 export function GraphPanel({ layout }: { layout: MonitorLayout }): ReactElement {
   const navigation = useEditorNavigation();
+  const { seekToSinging } = usePlayback();
   const { panelHeight, graphHeight, videoWidth, isVideoBesideGraph } = layout;
   const hasVideo = videoWidth > 0;
 
   function openNoteEditor(): void {
+    seekToSinging();
     navigation.navigate('NoteEditor');
   }
 

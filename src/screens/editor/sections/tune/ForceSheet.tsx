@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { getScalePitchClasses, SEMITONES_PER_OCTAVE } from '../../../../audio/scales';
 import { Text } from '../../../../components/Text';
 import { strings } from '../../../../i18n';
-import { formatDuration, formatNote } from '../../../../i18n/format';
+import { formatNote, formatNoteTime } from '../../../../i18n/format';
 import { useMusicalKey, useNoteTarget, usePlayback, useSession } from '../../editor-context';
 import { getForceRange, getSungMidi } from '../../force-range';
 import { NoteGrid } from './NoteGrid';
@@ -37,7 +37,7 @@ export function ForceSheet({ noteId, onClose }: ForceSheetProps): ReactElement {
   return (
     <PickerSheet title={text.title} onListen={playNote} onClose={onClose}>
       <Text color="muted">
-        {text.formatMessage(formatNote(getSungMidi(target), musicalKey), formatDuration(startSec))}
+        {text.formatMessage(formatNote(getSungMidi(target), musicalKey), formatNoteTime(startSec))}
       </Text>
       <NoteGrid
         label={text.title}

@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native';
 import { Divider } from '../../../../components/Divider';
 import { Text } from '../../../../components/Text';
 import { strings } from '../../../../i18n';
-import { formatCents, formatDuration, formatNote } from '../../../../i18n/format';
+import { formatCents, formatNote, formatNoteTime } from '../../../../i18n/format';
 import { NoteOverrideControl } from '../../components/NoteOverrideControl';
 import {
   useMusicalKey,
@@ -59,7 +59,7 @@ function NoteSummary({ noteId }: { noteId: number }): ReactElement {
   const { playRange } = usePlayback();
   const { targetMidi, deviationCents } = useNoteTarget(noteId);
   const name = formatNote(targetMidi, useMusicalKey());
-  const time = formatDuration(startSec);
+  const time = formatNoteTime(startSec);
   const deviation = formatCents(deviationCents);
 
   return (

@@ -3,6 +3,7 @@ import { memo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type FlatList } from 'react-native';
 import Animated, { useAnimatedScrollHandler } from 'react-native-reanimated';
 
+import { Text } from '../../../../components/Text';
 import { TextButton } from '../../../../components/TextButton';
 import { strings } from '../../../../i18n';
 import { joinDetails } from '../../../../i18n/format';
@@ -57,9 +58,14 @@ export function TuneList(): ReactElement {
     >
       <TuneControls />
       {isExpert && (
-        <SectionHeader title={joinDetails(text.title, String(notes.length))}>
-          <TextButton label={text.goToCurrent} onPress={scrollToPlayhead} />
-        </SectionHeader>
+        <>
+          <SectionHeader title={joinDetails(text.title, String(notes.length))}>
+            <TextButton label={text.goToCurrent} onPress={scrollToPlayhead} />
+          </SectionHeader>
+          <Text variant="caption" color="muted" className="pb-3">
+            {text.hint}
+          </Text>
+        </>
       )}
     </View>
   );

@@ -1,6 +1,6 @@
 import { act, renderAsync, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
-import { Dimensions } from 'react-native';
+import { Dimensions, StyleSheet } from 'react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
 import { App } from '../../../../../../App';
@@ -11,6 +11,7 @@ import { seedProject } from '../../../../../../dev/fakes/seed-project';
 import { pressControl } from '../../../../../../dev/testing/controls';
 import { advanceFrames } from '../../../../../../dev/testing/frames';
 import { openProject, renderEditor } from '../../../../../../dev/testing/render-editor';
+import { computeMonitorLayout } from '../../../sections/monitor/monitor-layout';
 import { POINTS_PER_SEC } from '../PitchGraph';
 
 const FRAME_MS = 16;
@@ -57,6 +58,16 @@ it("draws a lane for each of the scale's notes", async () => {
   const octave = listIndexes('lane-').filter(midi => midi >= 57 && midi < 69);
 
   expect(octave).toEqual([57, 59, 60, 62, 64, 65, 67]);
+});
+
+it('spans more than an octave', async () => {
+  const { width: windowWidth, height: windowHeight } = Dimensions.get('window');
+  const { graphHeight } = computeMonitorLayout({ content: 'pitch', windowWidth, windowHeight });
+
+  await renderEditor();
+
+  const lane = screen.getByTestId('lane-57', { includeHiddenElements: true });
+  expect(graphHeight / StyleSheet.flatten(lane.props.style).height).toBeGreaterThan(12);
 });
 
 it('draws the notes again after the window is resized', async () => {
