@@ -24,13 +24,15 @@ export const analysis = {
   range: 'Range',
   averageDrift: 'Average drift',
   formatDrift: (cents: number): string => `${Math.round(cents)}¢`,
+  centsHint: '100 cents (¢) make one semitone.',
   openEditor: 'Open in Editor',
   noSinging: {
     title: 'No singing found',
     messages: {
       silence: 'This take is silent. Check that nothing covers the microphone, and try again.',
       noise: "There's sound, but no notes to tune. Sing closer to the phone, somewhere quiet.",
-      speech: 'This sounds more like talking. Hardly any note is held, so the key is unclear.',
+      speech:
+        'Hardly any note is held, so this sounds like talking. If you sang it, open it anyway to tune it.',
     },
     newTake: 'Try another take',
     openAnyway: 'Open it anyway',

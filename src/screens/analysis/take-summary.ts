@@ -1,6 +1,7 @@
 import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { MIN_RELIABLE_CONFIDENCE } from '../../audio/limits';
+import { CENTS_PER_SEMITONE } from '../../audio/scales';
 import type { AnalysisResult, DetectedNote } from '../../native/audio-module';
 
 /** Below the softest singing into a raw phone microphone. */
@@ -41,10 +42,13 @@ export function classifyContent({ confidence, notes, truePeakDb }: AnalysisResul
   return heldShare >= MIN_SINGING_HELD_SHARE || fitsKey ? 'singing' : 'speech';
 }
 
-/** `notes` must not be empty. */
-export function summarizeNotes(notes: DetectedNote[]): NoteSummary {
+/** `notes` must not be empty. Like the key, the range is named without `tuningOffsetCents`. */
+export function summarizeNotes(notes: DetectedNote[], tuningOffsetCents: number): NoteSummary {
   const longNotes = notes.filter(note => getDurationSec(note) >= MIN_RANGE_NOTE_SEC);
-  const pitches = (longNotes.length > 0 ? longNotes : notes).map(note => note.targetMidi);
+  const pitches = (longNotes.length > 0 ? longNotes : notes).map(
+    note =>
+      note.targetMidi + Math.round((note.deviationCents - tuningOffsetCents) / CENTS_PER_SEMITONE),
+  );
   const totalDrift = sumBy(notes, note => Math.abs(note.deviationCents) * getDurationSec(note));
   return {
     lowestMidi: Math.min(...pitches),

@@ -25,17 +25,23 @@ it('counts a few short syllables as speech even if they fit a key', () => {
 it('leaves a scoop out of the range', () => {
   const notes = [createNote(52, 0.06), createNote(57, 1), createNote(64, 1)];
 
-  expect(summarizeNotes(notes)).toMatchObject({ lowestMidi: 57, highestMidi: 64 });
+  expect(summarizeNotes(notes, 0)).toMatchObject({ lowestMidi: 57, highestMidi: 64 });
 });
 
 it('finds the range of a take that has only short notes', () => {
   const notes = [createNote(57, 0.1), createNote(64, 0.1)];
 
-  expect(summarizeNotes(notes)).toMatchObject({ lowestMidi: 57, highestMidi: 64 });
+  expect(summarizeNotes(notes, 0)).toMatchObject({ lowestMidi: 57, highestMidi: 64 });
+});
+
+it('names the range of a flat singer by the intended notes', () => {
+  const notes = [createNote(56, 1, 45), createNote(64, 1, -35)];
+
+  expect(summarizeNotes(notes, -40)).toMatchObject({ lowestMidi: 57, highestMidi: 64 });
 });
 
 it('weights flat and sharp drift by duration', () => {
   const notes = [createNote(57, 3, -10), createNote(60, 1, 30)];
 
-  expect(summarizeNotes(notes).averageDriftCents).toBe(15);
+  expect(summarizeNotes(notes, 0).averageDriftCents).toBe(15);
 });

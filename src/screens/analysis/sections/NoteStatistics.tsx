@@ -9,19 +9,24 @@ import type { AnalysisResult } from '../../../native/audio-module';
 import { summarizeNotes } from '../take-summary';
 
 export function NoteStatistics({ analysis }: { analysis: AnalysisResult }): ReactElement {
-  const { detectedKey: key, detectedScale: scale, notes } = analysis;
-  const { lowestMidi, highestMidi, averageDriftCents } = summarizeNotes(notes);
+  const { detectedKey: key, detectedScale: scale, notes, tuningOffsetCents } = analysis;
+  const { lowestMidi, highestMidi, averageDriftCents } = summarizeNotes(notes, tuningOffsetCents);
   const rangeEnds = uniq([lowestMidi, highestMidi]).map(midi => formatNote(midi, { key, scale }));
   const text = strings.analysis;
   return (
-    <View className="flex-row justify-around gap-2 rounded-xl bg-card px-3 py-3">
-      <Statistic label={text.noteCount} value={String(notes.length)} />
-      <Statistic label={text.range} value={rangeEnds.join('–')} />
-      <Statistic
-        label={text.averageDrift}
-        value={text.formatDrift(averageDriftCents)}
-        color="sung"
-      />
+    <View className="gap-1.5 rounded-xl bg-card p-3">
+      <View className="flex-row justify-around gap-2">
+        <Statistic label={text.noteCount} value={String(notes.length)} />
+        <Statistic label={text.range} value={rangeEnds.join('–')} />
+        <Statistic
+          label={text.averageDrift}
+          value={text.formatDrift(averageDriftCents)}
+          color="sung"
+        />
+      </View>
+      <Text variant="caption" color="muted" className="text-center">
+        {text.centsHint}
+      </Text>
     </View>
   );
 }
