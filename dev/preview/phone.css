@@ -31,6 +31,11 @@
   scrollbar-width: none;
 }
 
+/* A sheet clips whatever extends beyond its field. */
+input {
+  outline-offset: -1px;
+}
+
 body {
   margin: 0;
   overflow: hidden;
@@ -102,6 +107,8 @@ body {
     height: clamp(568px, 100vh - 32px, 844px);
     border: 0;
     border-radius: 40px;
+    /* Flattens the frame. Otherwise the bars' blend mode leaves white corners in Chromium. */
+    filter: opacity(1);
     box-shadow:
       0 0 0 8px #000,
       0 0 0 9px #48484a;
