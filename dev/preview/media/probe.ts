@@ -1,14 +1,12 @@
-import {
-  BlobSource,
-  EncodedPacketSink,
-  type InputAudioTrack,
-  type InputVideoTrack,
-} from 'mediabunny';
+import { BlobSource, EncodedPacketSink, type Input, type InputAudioTrack } from 'mediabunny';
 
 import { MAX_IMPORT_DURATION_SEC } from '../../../src/audio/limits';
 import type { AudioTrackInfo, MediaInfo } from '../../../src/native/audio-module';
 import { AppError } from '../../../src/native/errors';
 import { createFileSource, getAudioTrack, getDurationSec, readInput } from './input';
+
+/** Edit lists and rounding can make a header declare this much more than the packets hold. */
+const MAX_MISSING_SEC = 0.5;
 
 async function describeAudioTrack(track: InputAudioTrack): Promise<AudioTrackInfo> {
   return {
@@ -20,21 +18,21 @@ async function describeAudioTrack(track: InputAudioTrack): Promise<AudioTrackInf
   };
 }
 
-/** Mediabunny reports missing data as the end of a track, which decoding would pad with silence. */
-async function checkLastPacket(track: InputVideoTrack): Promise<void> {
-  if (!(await new EncodedPacketSink(track).getPacket(Infinity, { metadataOnly: true }))) {
-    throw new AppError('unsupported-format', `the last packet of track ${track.id} is missing`);
+/** Mediabunny ends a truncated video where its data ends, whereas a phone refuses it. */
+async function checkCompleteness(input: Input, durationSec: number): Promise<void> {
+  const declaredSec = (await input.getDurationFromMetadata()) ?? 0;
+  if (durationSec < declaredSec - MAX_MISSING_SEC) {
+    throw new AppError('unsupported-format', `the file has ${durationSec} s of ${declaredSec} s`);
   }
 }
 
 export function probeMedia(path: string): Promise<MediaInfo> {
   return readInput(createFileSource(path), async input => {
     const video = await input.getPrimaryVideoTrack();
-    if (video) {
-      await checkLastPacket(video);
-    }
+    const durationSec = await getDurationSec(input);
+    await checkCompleteness(input, durationSec);
     return {
-      durationSec: await getDurationSec(input),
+      durationSec,
       audioTracks: await Promise.all((await input.getAudioTracks()).map(describeAudioTrack)),
       videoTrack: video
         ? { width: await video.getDisplayWidth(), height: await video.getDisplayHeight() }
