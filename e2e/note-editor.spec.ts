@@ -139,3 +139,13 @@ test('zooms about the point between two fingers', async ({ page }) => {
   expect(after.laneHeight).toBeGreaterThan(1.9 * before.laneHeight);
   expect(Math.hypot(after.x - before.x, after.y - before.y)).toBeLessThan(before.laneHeight);
 });
+
+test('does not treat a quick pinch as a tap', async ({ page }) => {
+  await openNoteEditor(page);
+  const { x, y, laneHeight } = await hoverNote(page, DRAGGED_NOTE_ID);
+
+  await pinchAround(page, { x, y: y + 2 * laneHeight }, [60, 80, 100, 120]);
+
+  await hoverNote(page, DRAGGED_NOTE_ID);
+  await expect(getSlider(page, 'Position')).toHaveAttribute('aria-valuenow', '0');
+});

@@ -137,5 +137,6 @@ export function useGraphGestures(
     isPinching.current = isActive;
     cancelDrag();
   });
-  return useSimultaneousGestures(pinchGesture, useCompetingGestures(dragGesture, tapGesture));
+  // The center of a quick pinch barely moves, so the pinch must cancel the tap.
+  return useCompetingGestures(useSimultaneousGestures(pinchGesture, dragGesture), tapGesture);
 }
