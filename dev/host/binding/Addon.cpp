@@ -8,7 +8,6 @@
 #include "DspEngine.hpp"
 #include "JsConversions.hpp"
 #include "bridge/PlayerOutput.h"
-#include "core/EngineError.hpp"
 #include "io/PitchFramesFile.hpp"
 
 // Each function reads its arguments before it creates an AsyncCall: a call that an invalid argument
@@ -116,11 +115,7 @@ void fillPlayerFrames(const Arguments& arguments) {
 }
 
 Napi::Value readF0Hz(const Arguments& arguments) {
-  try {
-    return convertToJs(arguments.Env(), readPitchFrames(readString(arguments[0])).f0Hz);
-  } catch (const EngineError& error) {
-    throw Napi::Error::New(arguments.Env(), error.what());
-  }
+  return convertToJs(arguments.Env(), readPitchFrames(readString(arguments[0])).f0Hz);
 }
 
 Napi::Object initializeAddon(Napi::Env env, Napi::Object exports) {

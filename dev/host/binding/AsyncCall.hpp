@@ -5,6 +5,7 @@
 #include <exception>
 
 #include "JsConversions.hpp"
+#include "JsQueue.hpp"
 #include "tasks/Completion.hpp"
 
 namespace tunefinch::addon {
@@ -17,15 +18,13 @@ template <typename Result>
 class AsyncCall {
  public:
   explicit AsyncCall(Napi::Env env, Napi::Function onProgress = {})
-      : deferred_(env),
-        jsQueue_(Napi::ThreadSafeFunction::New(env, onProgress, "DspEngine", /*maxQueueSize=*/0,
-                                               /*initialThreadCount=*/1)) {}
+      : deferred_(env), jsQueue_(env, onProgress) {}
 
   [[nodiscard]] Napi::Promise getPromise() const { return deferred_.Promise(); }
 
   [[nodiscard]] auto createProgressCallback() const {
     return [jsQueue = jsQueue_](auto... values) {
-      jsQueue.NonBlockingCall([values...](Napi::Env env, Napi::Function onProgress) {
+      jsQueue.postCallback([values...](Napi::Env env, Napi::Function onProgress) {
         onProgress.Call({convertToJs(env, values)...});
       });
     };
@@ -38,25 +37,25 @@ class AsyncCall {
 
  private:
   void resolvePromise(const Result& result) const {
-    jsQueue_.NonBlockingCall([deferred = deferred_, result](Napi::Env env, Napi::Function) {
+    jsQueue_.postCallback([deferred = deferred_, result](Napi::Env env, Napi::Function) {
       deferred.Resolve(convertToJs(env, result));
     });
-    jsQueue_.Release();
+    jsQueue_.closeQueue();
   }
 
   void rejectPromise(const std::exception_ptr& error) const {
-    jsQueue_.NonBlockingCall([deferred = deferred_, error](Napi::Env env, Napi::Function) {
+    jsQueue_.postCallback([deferred = deferred_, error](Napi::Env env, Napi::Function) {
       try {
         std::rethrow_exception(error);
       } catch (const std::exception& exception) {
         deferred.Reject(Napi::Error::New(env, exception.what()).Value());
       }
     });
-    jsQueue_.Release();
+    jsQueue_.closeQueue();
   }
 
   Napi::Promise::Deferred deferred_;
-  Napi::ThreadSafeFunction jsQueue_;
+  JsQueue jsQueue_;
 };
 
 }  // namespace tunefinch::addon
