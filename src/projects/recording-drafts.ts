@@ -24,8 +24,8 @@ const MAX_EMPTY_TAKE_BYTES = 100_000;
 
 /** Takes are recorded into their own directories, which outlive a crash. */
 export class RecordingDrafts {
-  /** Drafts that this launch is responsible for, and that recovery must therefore skip. */
-  private readonly claimedIds = new Set<string>();
+  /** Takes that are being recorded or saved, and that recovery must therefore skip. */
+  private readonly activeIds = new Set<string>();
 
   constructor(
     private readonly context: ServiceContext,
@@ -35,7 +35,7 @@ export class RecordingDrafts {
   async createDraft(kind: MediaKind, name: string): Promise<RecordingDraft> {
     const { device, repository, wakeLock } = this.context;
     const directory = repository.getDirectory(createId(), 'recording');
-    this.claimedIds.add(directory.projectId);
+    this.activeIds.add(directory.projectId);
     const preparation = this.prepareDirectory(directory, kind, shortenProjectName(name));
     const outputPath = await classifyFileErrors(device.fileStore, preparation);
     const releaseWakeLock = wakeLock.acquire();
@@ -44,12 +44,10 @@ export class RecordingDrafts {
       outputPath,
       save: () => {
         releaseWakeLock();
-        saveResult ??= classifyFileErrors(device.fileStore, this.saveTake(directory)).catch(
-          error => {
-            saveResult = undefined;
-            throw error;
-          },
-        );
+        saveResult ??= this.saveTake(directory).catch(error => {
+          saveResult = undefined;
+          throw error;
+        });
         return saveResult;
       },
       discard: async () => {
@@ -60,12 +58,11 @@ export class RecordingDrafts {
     };
   }
 
-  /** Saves the takes of earlier launches. One that cannot be saved now stays for the next launch. */
+  /** Saves the takes that a crash or a failed save left. One that fails stays for the next call. */
   async recoverTakes(recordingIds: string[]): Promise<void> {
     const { repository } = this.context;
     for (const id of recordingIds) {
-      if (!this.claimedIds.has(id)) {
-        this.claimedIds.add(id);
+      if (!this.activeIds.has(id)) {
         await ignoreFailure(this.saveTake(repository.getDirectory(id, 'recording')));
       }
     }
@@ -87,7 +84,13 @@ export class RecordingDrafts {
     return directory.resolvePath(sourcePath);
   }
 
-  private async saveTake(directory: ProjectDirectory): Promise<string> {
+  private saveTake(directory: ProjectDirectory): Promise<string> {
+    this.activeIds.add(directory.projectId);
+    const save = classifyFileErrors(this.context.device.fileStore, this.createProject(directory));
+    return save.finally(() => this.activeIds.delete(directory.projectId));
+  }
+
+  private async createProject(directory: ProjectDirectory): Promise<string> {
     const { fileStore } = this.context.device;
     const project = await directory.readProject();
     const sourcePath = directory.resolvePath(project.sourcePath);

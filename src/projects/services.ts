@@ -161,6 +161,7 @@ export interface ProjectServices {
   importer: ProjectImporter;
   analyzer: ProjectAnalyzer;
   storage: StorageMonitor;
+  unsavedEdits: UnsavedEdits;
   /**
    * Closes the previous session. Rejects with `file-missing` if the source is gone, and with
    * `corrupt-analysis` if the project must be analyzed again, which also makes it `failed`.

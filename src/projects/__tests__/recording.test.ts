@@ -136,6 +136,17 @@ test('does not recover a take that is still being recorded', async () => {
   expect(getRows(app)).toEqual([]);
 });
 
+test('recovers a take whose save failed when the list is loaded again', async () => {
+  const { app, device, draft } = await recordTake();
+  device.faults.failWhen(operation => operation.isWrite);
+  await Promise.allSettled([draft.save()]);
+  device.faults.clear();
+
+  await app.library.loadProjects();
+
+  expect(getRows(app)).toMatchObject([{ name: 'Chorus' }]);
+});
+
 describe('after a crash', () => {
   test('recovers the take under its name', async () => {
     const { app } = await recordTake();
