@@ -14,6 +14,8 @@ module.exports = {
   modulePathIgnorePatterns: ['<rootDir>/build/'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
+  // Jest's sandbox makes each lookup of a global slow, which dominates the property tests.
+  sandboxInjectedGlobals: ['Array', 'JSON', 'Math', 'Number', 'Object', 'Promise', 'String'],
   transform: {
     '\\.mjs$': 'babel-jest',
     '\\.css$': '@react-native/jest-preset/jest/assetFileTransformer.js',

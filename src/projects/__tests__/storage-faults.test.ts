@@ -1,9 +1,14 @@
+import assert from 'node:assert/strict';
+
+import { memoize } from 'es-toolkit/function/memoize';
 import fc from 'fast-check';
 
 import { createFakeDevice } from '../../../dev/fakes/fake-device';
 import { FakeDisk } from '../../../dev/fakes/fake-disk';
 import { createFakeAudio, createFakeVideo, encodeFakeMedia } from '../../../dev/fakes/fake-media';
 import { analyzeAgain, createProject, getRows, getSettings, launchApp } from './test-app';
+
+// Inner loops use `assert`, which costs far less per call than `expect`.
 
 const SEQUENCES_PER_PLATFORM = 500;
 const SEEDS = { ios: 1, android: 2 };
@@ -85,19 +90,32 @@ async function openWithRetry(app, projectId) {
   return app.openSession(projectId);
 }
 
-/** What the singer would find after a launch. It works on a copy, so it repairs nothing. */
+async function readProject(app, projectId) {
+  const { disk } = app.device;
+  const session = await openWithRetry(app, projectId);
+  const { mix, noteEdits } = getSettings(session);
+  const source = disk.readFile(disk.findFiles(`${projectId}/source.`)[0]);
+  return { name: session.project.name, source, reverbMix: mix.reverbMix, noteEdits };
+}
+
+/** Most steps leave most projects byte-identical, and those need not be opened again. */
+const readProjectOnce = memoize(({ app, row }) => readProject(app, row.id), {
+  getCacheKey({ app, row }) {
+    const files = [...app.device.disk.files].filter(([path]) => path.includes(row.id));
+    return [row.status, files].join();
+  },
+});
+
+/** The projects after a launch, by name. It works on a copy of `disk`, so it repairs nothing. */
 async function readProjects(platform, disk) {
-  const device = createFakeDevice({ platform, disk: disk.clone() });
-  const app = await launchApp(device);
+  const app = await launchApp(createFakeDevice({ platform, disk: disk.clone() }));
   const projects = {};
-  for (const { id, name } of getRows(app)) {
-    const session = await openWithRetry(app, id);
-    const { mix, noteEdits } = getSettings(session);
-    const source = device.disk.readFile(device.disk.findFiles(`${id}/source.`)[0]);
-    projects[session.project.name] = { source, reverbMix: mix.reverbMix, noteEdits };
-    expect(name).toBe(session.project.name);
+  for (const row of getRows(app)) {
+    const { name, ...content } = await readProjectOnce({ app, row });
+    assert.equal(row.name, name);
+    projects[name] = content;
   }
-  expect(device.disk.findFiles('.partial/')).toEqual([]);
+  assert.deepEqual(app.device.disk.findFiles('.partial/'), []);
   return projects;
 }
 
@@ -122,7 +140,7 @@ async function runStep(platform, previous, step) {
   );
 
   const { hasFaulted } = device.faults;
-  expect(isAcknowledged || hasFaulted).toBe(true);
+  assert(isAcknowledged || hasFaulted, `${step.command} failed without a fault`);
   return { disk: device.disk, projects, hasFaulted };
 }
 

@@ -8,6 +8,8 @@ import { createProjectServices } from '../create-services';
 export async function launchApp(device = createFakeDevice()) {
   const services = createProjectServices(device);
   const [, emitAppState] = jest.mocked(AppState.addEventListener).mock.lastCall;
+  // The recorded listener would keep this launch in memory.
+  jest.mocked(AppState.addEventListener).mockClear();
   await services.library.loadProjects();
   return { ...services, device, emitAppState };
 }
