@@ -12,7 +12,6 @@ export interface FakePhotoLibrary extends PhotoLibrary {
   pageSize: number;
   /** What the app saved, oldest first. */
   savedVideos: FakeMedia[];
-  selectionEditCount: number;
   /** Adds the newest video. `overrides` changes only what the library reports about it. */
   addVideo(media?: FakeMedia, overrides?: Partial<LibraryVideo>): LibraryVideo;
   getMedia(assetUri: string): FakeMedia;
@@ -24,7 +23,6 @@ export function createFakePhotoLibrary(files: FakeMediaFiles, calls: FakeCalls):
   const library: FakePhotoLibrary = {
     pageSize: 60,
     savedVideos: [],
-    selectionEditCount: 0,
     addVideo(media = createFakeVideo(), overrides = {}) {
       const assetUri = `ph://video-${assets.length}`;
       const video = {
@@ -53,9 +51,7 @@ export function createFakePhotoLibrary(files: FakeMediaFiles, calls: FakeCalls):
         nextCursor: endIndex < assets.length ? String(endIndex) : undefined,
       };
     },
-    async editLimitedSelection() {
-      library.selectionEditCount++;
-    },
+    async editLimitedSelection() {},
     async saveVideo(path) {
       await calls.runCall('saveVideo');
       const media = await files.readMedia(path);

@@ -2,8 +2,8 @@ import type { Page, Worker } from '@playwright/test';
 
 export interface SpeakerRecording {
   countFrames(): Promise<number>;
-  /** One channel, at the project's sample rate. */
-  readSamples(channelIndex?: 0 | 1): Promise<Float32Array>;
+  /** The left channel, at the project's sample rate. */
+  readSamples(): Promise<Float32Array>;
 }
 
 function isSpeakerWorker(worker: Worker): boolean {
@@ -28,11 +28,9 @@ export async function recordSpeaker(page: Page): Promise<SpeakerRecording> {
   });
   return {
     countFrames: () => interleaved.evaluate(samples => samples.length / 2),
-    readSamples: (channelIndex = 0) =>
-      interleaved.evaluate(
-        (samples, remainder) =>
-          Float32Array.from(samples.filter((_, index) => index % 2 === remainder)),
-        channelIndex,
+    readSamples: () =>
+      interleaved.evaluate(samples =>
+        Float32Array.from(samples.filter((_, index) => index % 2 === 0)),
       ),
   };
 }
