@@ -56,6 +56,18 @@ test('keeps the decoded audio of only the three newest projects', async () => {
   );
 });
 
+test("keeps a video's decoded audio if the newer projects need no decoding", async () => {
+  const app = await launchApp();
+  await createVideoProjects(app, 1);
+  jest.advanceTimersByTime(1000);
+
+  for (let index = 0; index < 3; index++) {
+    await createProject(app);
+  }
+
+  expect(app.device.disk.findFiles('/decoded/')).toHaveLength(1);
+});
+
 test('also keeps the decoded audio of the open project', async () => {
   const { app, device, projectId } = await launchWithSession(createFakeVideo());
 

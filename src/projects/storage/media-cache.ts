@@ -4,7 +4,7 @@ import { listEntries } from './file-access';
 import type { StorageLayout } from './layout';
 import type { ProjectList } from './project-list';
 
-/** This many projects at the top of the list open without decoding, at up to about 100 MB each. */
+/** Of the projects with decoded audio (up to about 100 MB each), this many newest keep it. */
 const DECODED_PROJECT_COUNT = 3;
 
 /**
@@ -29,7 +29,12 @@ export class MediaCache {
   }
 
   trimDecodedAudio(): Promise<void> {
-    return ignoreFailure(this.deleteEntries(this.layout.decodedRoot, id => !this.needsAudio(id)));
+    return ignoreFailure(
+      this.deleteEntries(
+        this.layout.decodedRoot,
+        (id, cachedIds) => !this.needsAudio(id, cachedIds),
+      ),
+    );
   }
 
   /** Keeps only the latest export, which the app that received it may still be reading. */
@@ -51,8 +56,11 @@ export class MediaCache {
     await ignoreFailure(this.fileStore.deletePath(this.layout.getExportsDirectory(projectId)));
   }
 
-  private needsAudio(projectId: string): boolean {
-    const recentProjects = this.list.store.getState().projects.slice(0, DECODED_PROJECT_COUNT);
+  private needsAudio(projectId: string, cachedIds: string[]): boolean {
+    const { projects } = this.list.store.getState();
+    const recentProjects = projects
+      .filter(project => cachedIds.includes(project.id))
+      .slice(0, DECODED_PROJECT_COUNT);
     return (
       projectId === this.lastOpenedId ||
       this.isProcessing(projectId) ||
@@ -62,11 +70,12 @@ export class MediaCache {
 
   private async deleteEntries(
     directory: string,
-    isObsolete: (projectId: string) => boolean,
+    isObsolete: (projectId: string, cachedIds: string[]) => boolean,
   ): Promise<void> {
-    for (const { name } of await listEntries(this.fileStore, directory)) {
-      if (isObsolete(name)) {
-        await this.fileStore.deletePath(`${directory}/${name}`);
+    const cachedIds = (await listEntries(this.fileStore, directory)).map(entry => entry.name);
+    for (const projectId of cachedIds) {
+      if (isObsolete(projectId, cachedIds)) {
+        await this.fileStore.deletePath(`${directory}/${projectId}`);
       }
     }
   }
