@@ -117,6 +117,8 @@ const UNREADABLE_FILES = {
   'text.mp3': async () => 'Verse one: these are only the lyrics.',
   'truncated.m4a': async (media: MediaFactory) =>
     (await encodeTake(media, 'm4a')).subarray(0, 20_000),
+  'truncated.mp3': async (media: MediaFactory) =>
+    (await encodeTake(media, 'mp3')).subarray(0, 20_000),
   'truncated.mp4': async (media: MediaFactory) =>
     (await encodeFastStartVideo(media)).subarray(0, 50_000),
   'truncated.wav': async (media: MediaFactory) =>

@@ -1,5 +1,6 @@
 import { AppError } from '../native/errors';
 import type { FileStore } from '../native/file-store';
+import { isTruncatedMp3 } from './mp3-truncation';
 
 /** Each name is also the container's file extension. */
 export type Container = 'wav' | 'm4a' | 'mp4' | 'mov' | 'mp3' | 'aac';
@@ -37,34 +38,40 @@ function detectFrameStream(bytes: Uint8Array): Container | undefined {
   return MP3_SECOND_BYTES.includes(bytes[frameOffset + 1]) ? 'mp3' : undefined;
 }
 
-/** An ID3 tag nearly always precedes mp3, and occasionally ADTS. */
-async function detectTaggedStream(
+/** The bytes after the ID3 tag that `header` starts with; empty if the tag is too large to skip. */
+async function readPastId3Tag(
   fileStore: FileStore,
   path: string,
   header: Uint8Array,
-): Promise<Container> {
+): Promise<Uint8Array> {
   // The size has seven bits per byte.
   const tagBytes =
     ID3_HEADER_BYTES +
     header.subarray(ID3_SIZE_OFFSET, ID3_HEADER_BYTES).reduce((size, byte) => size * 128 + byte, 0);
   if (tagBytes > MAX_ID3_TAG_BYTES) {
-    return 'mp3';
+    return new Uint8Array();
   }
-  const bytes = await fileStore.readHeader(path, tagBytes + SEARCH_BYTES);
-  return detectFrameStream(bytes.subarray(tagBytes)) ?? 'mp3';
+  return (await fileStore.readHeader(path, tagBytes + SEARCH_BYTES)).subarray(tagBytes);
 }
 
-/** Identifies a file by its content. Rejects with `unsupported-format` for any other container. */
+/**
+ * Identifies a file by its content. Rejects with `unsupported-format` for any other container, and
+ * for a truncated mp3, which a decoder would accept.
+ */
 export async function detectContainer(fileStore: FileStore, path: string): Promise<Container> {
   const header = await fileStore.readHeader(path, SEARCH_BYTES);
   const signature = String.fromCharCode(...header.subarray(0, SIGNATURE_BYTES));
-  if (signature.startsWith('ID3')) {
-    return detectTaggedStream(fileStore, path, header);
-  }
+  const hasId3Tag = signature.startsWith('ID3');
+  const streamStart = hasId3Tag ? await readPastId3Tag(fileStore, path, header) : header;
   const container =
-    SIGNATURES.find(([pattern]) => pattern.test(signature))?.[1] ?? detectFrameStream(header);
-  if (!container) {
+    SIGNATURES.find(([pattern]) => pattern.test(signature))?.[1] ?? detectFrameStream(streamStart);
+
+  if (!container && !hasId3Tag) {
     throw new AppError('unsupported-format', `${path} has no known container signature`);
   }
-  return container;
+  if (container === 'mp3' && isTruncatedMp3(streamStart, await fileStore.getFileSize(path))) {
+    throw new AppError('unsupported-format', `${path} is smaller than its Xing header declares`);
+  }
+  // An ID3 tag nearly always precedes mp3.
+  return container ?? 'mp3';
 }
