@@ -14,6 +14,7 @@ const VARIANT_CLASSES = {
   caption: 'text-[13px]',
   badge: 'text-[12px] font-medium',
   axis: 'text-[11px]',
+  lane: 'text-[10px]',
 };
 
 const COLOR_CLASSES = {

@@ -1,7 +1,7 @@
 export const noteEditor = {
   title: 'Notes',
   formatEditCount: (count: number): string => `${count} changed`,
-  hint: 'Drag a note up or down. Bypass leaves it as sung.',
+  hint: 'Drag a note up or down to change its pitch',
   resetAll: 'Reset all',
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',

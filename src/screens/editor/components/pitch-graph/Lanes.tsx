@@ -58,10 +58,10 @@ function LaneLabel({ midi, musicalKey }: { midi: number; musicalKey: MusicalKey 
   return (
     // The fixed line can be higher than its lane. Scaled text would overlap the next label.
     <Text
-      variant="axis"
+      variant="lane"
       color={isCurrent ? 'foreground' : 'muted'}
       allowFontScaling={false}
-      className="h-4 leading-4"
+      className="mt-px h-4 leading-4"
     >
       {formatNote(midi, musicalKey)}
     </Text>

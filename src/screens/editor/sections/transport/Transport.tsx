@@ -29,7 +29,7 @@ export function Transport({ children }: PropsWithChildren): ReactElement {
       style={[styles.shadow, { paddingBottom: Math.max(bottom, MIN_BOTTOM_PADDING) }]}
     >
       <Divider />
-      <PlaybackError className="mx-4 mt-2" />
+      <PlaybackError className="mx-4 mb-1 mt-2" />
       <View className="pt-0.5">
         <Scrubber />
       </View>
