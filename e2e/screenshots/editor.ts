@@ -93,13 +93,9 @@ test('take without notes', async ({ page, phone, media, captureState }) => {
   await captureState('editor-no-notes');
 });
 
-for (const orientation of ['portrait', 'landscape']) {
+for (const [orientation, size] of Object.entries({ portrait: '180x320', landscape: '320x180' })) {
   test(`${orientation} video`, async ({ page, phone, media, captureState }) => {
-    const videoPath = await media.createVideo('Kitchen cover.mp4', {
-      audioPath: await media.createTake('voice.wav', SAMPLE_SCORE),
-      durationSec: SAMPLE_SCORE.durationSec,
-      isRotated: orientation === 'portrait',
-    });
+    const videoPath = await media.createSungVideo('Kitchen cover.mp4', size);
     await phone.launchApp();
     await importVideo(page, phone, videoPath);
     await seekToFraction(page, NOTE_POSITION_FRACTION);
@@ -130,6 +126,10 @@ test('saving and playback failures', async ({ page, phone, captureState }) => {
   await selectOption(page, 'Hard snap');
   await page.getByText('Not saved').waitFor();
   await captureState('editor-save-failed');
+
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Settings').waitFor();
+  await captureState('projects-save-failed');
 });
 
 test('opening and its failures', async ({ page, phone, captureState }) => {

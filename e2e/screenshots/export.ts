@@ -1,4 +1,3 @@
-import { SAMPLE_SCORE } from '../../dev/synthesis/scores';
 import { getButton, importTake, importVideo } from '../support/projects';
 import { test } from '../support/screenshot-fixtures';
 
@@ -35,8 +34,7 @@ test('Export of an audio project', async ({ page, phone, captureState }) => {
 });
 
 test('Video preview and export', async ({ page, phone, media, captureState }) => {
-  const audioPath = await media.createTake('take.wav', SAMPLE_SCORE);
-  const path = await media.createVideo('cover.mp4', { audioPath, durationSec: 8, isRotated: true });
+  const path = await media.createSungVideo('cover.mp4', '180x320');
   await phone.launchApp();
   await importVideo(page, phone, path);
   await getButton(page, 'Export').click();

@@ -46,12 +46,7 @@ test('Projects with a list', async ({ page, phone, media, captureState }) => {
   await addProject(await createTake('Bridge idea', 2), 'Try again');
   await failure.restore();
   const audioPath = await createTake('Midnight chorus', 18);
-  await addProject(
-    await media.createWithFfmpeg('Kitchen cover.mp4', [
-      ['-f', 'lavfi', '-i', 'gradients=s=160x160:r=1:d=18:c0=SlateBlue:c1=Coral:seed=1'],
-      ['-i', audioPath, '-pix_fmt', 'yuv420p'],
-    ]),
-  );
+  await addProject(await media.createSungVideo('Kitchen cover.mp4', '180x320'));
   await addProject(audioPath);
   await captureState('projects-list');
 

@@ -1,6 +1,7 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
+import { SAMPLE_SCORE } from '../../dev/synthesis/scores';
 import { synthesizeTake, type TakeScore } from '../../dev/synthesis/voice';
 import { encodeWav } from '../../dev/synthesis/wav';
 import { runTool } from './ffmpeg';
@@ -14,8 +15,6 @@ interface VideoOptions {
   isMirrored?: boolean;
   /** The time at which the audio track starts. The click stays with the flash. */
   audioStartSec?: number;
-  /** Replaces the click with the sound of this file. */
-  audioPath?: string;
 }
 
 const FLASH_TIME_SEC = 1;
@@ -56,16 +55,25 @@ export class MediaFactory {
     return path;
   }
 
+  /** The sample melody over a color gradient. `size` is WIDTHxHEIGHT in pixels. */
+  async createSungVideo(fileName: string, size: string): Promise<string> {
+    return this.createWithFfmpeg(fileName, [
+      ['-f', 'lavfi', '-i', `gradients=s=${size}:r=5:c0=SlateBlue:c1=Coral:seed=1`],
+      ['-i', await this.createTake(`${fileName}.wav`, SAMPLE_SCORE)],
+      ['-t', `${SAMPLE_SCORE.durationSec}`, '-pix_fmt', 'yuv420p'],
+    ]);
+  }
+
   /** A 320×180 H.264 video with B-frames, a location, and a white frame and a click at 1 s. */
   async createVideo(fileName: string, options: VideoOptions = {}): Promise<string> {
-    const { durationSec = 3, frameRate = 30, isRotated, audioStartSec = 0, audioPath } = options;
+    const { durationSec = 3, frameRate = 30, isRotated, audioStartSec = 0 } = options;
     const clickSec = FLASH_TIME_SEC - audioStartSec;
     const click = `0.7*cos(2*PI*3000*t)*between(t,${clickSec},${clickSec + CLICK_DURATION_SEC})`;
     const flash = `drawbox=c=white:t=fill:enable='eq(n,${Math.round(FLASH_TIME_SEC * frameRate)})'`;
     const path = await this.createWithFfmpeg(fileName, [
       ['-f', 'lavfi', '-i', `testsrc2=s=320x180:r=${frameRate},${flash}`],
       ['-itsoffset', `${audioStartSec}`],
-      audioPath ? ['-i', audioPath] : ['-f', 'lavfi', '-i', `aevalsrc='${click}':s=48000`],
+      ['-f', 'lavfi', '-i', `aevalsrc='${click}':s=48000`],
       ['-t', `${durationSec}`],
       ['-c:v', 'libx264', '-preset', 'ultrafast', '-bf', '2', '-c:a', 'aac'],
       ['-metadata', 'location=+48.8584+002.2945/'],
