@@ -9,6 +9,8 @@ import { PREVIEW_DIRECTORY } from '../../dev/preview/server/preview-directory';
 export const MICROPHONE_WAV_PATH = join(PREVIEW_DIRECTORY, 'microphone.wav');
 
 export const LAUNCH_OPTIONS = {
+  // Without a UTF-8 locale, Chromium cannot open a file whose name is not ASCII.
+  env: { ...process.env, LC_ALL: 'C.UTF-8' },
   executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
   args: [
     '--use-fake-device-for-media-stream',
