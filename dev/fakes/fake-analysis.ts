@@ -1,5 +1,5 @@
 import type { AnalysisResult, DetectedNote } from '../../src/native/audio-module';
-import { convertMidiToHz } from '../synthesis/voice';
+import { convertMidiToHz } from '../synthesis/pitch-units';
 
 /** A3 C4 E4 D4 C4 B3 A3 E4, repeated. */
 const MELODY_MIDI = [57, 60, 64, 62, 60, 59, 57, 64];

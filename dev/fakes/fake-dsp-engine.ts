@@ -1,4 +1,4 @@
-import { SILENCE_DB } from '../../src/audio/limits';
+import { PITCH_FRAMES_PER_SEC, SILENCE_DB } from '../../src/audio/limits';
 import type {
   AnalysisResult,
   AnalysisStage,
@@ -17,8 +17,6 @@ import { AppError, getErrorCode } from '../../src/native/errors';
 import { createFakeAnalysis } from './fake-analysis';
 import type { FakeCalls } from './fake-calls';
 import { createFakeAudio, type FakeMediaFiles } from './fake-media';
-
-const FRAMES_PER_SEC = 100;
 
 /** What the app last told the player. */
 interface OpenPlayer {
@@ -89,8 +87,8 @@ function getPitchCurve(player: OpenPlayer, range: TimeRange): PitchCurve {
   const startSec = Math.max(range.startSec, 0);
   const endSec = Math.min(range.endSec, player.durationSec);
   const readings = Array.from(
-    { length: Math.round((endSec - startSec) * FRAMES_PER_SEC) },
-    (_, index) => getPitchReading(player, startSec + index / FRAMES_PER_SEC),
+    { length: Math.round((endSec - startSec) * PITCH_FRAMES_PER_SEC) },
+    (_, index) => getPitchReading(player, startSec + index / PITCH_FRAMES_PER_SEC),
   );
   return {
     startSec,

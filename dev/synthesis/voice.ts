@@ -1,3 +1,5 @@
+import { convertMidiToHz } from './pitch-units';
+
 export interface SungNote {
   midi: number;
   startSec: number;
@@ -70,10 +72,6 @@ function createWavetable(pitchHz: number, formantsHz: number[], sampleRate: numb
   }
   const peak = Math.max(...wavetable);
   return wavetable.map(sample => (PEAK_AMPLITUDE * sample) / peak);
-}
-
-export function convertMidiToHz(midi: number): number {
-  return 440 * 2 ** ((midi - 69) / 12);
 }
 
 function computePitchHz(note: SungNote, elapsedSec: number): number {

@@ -1,5 +1,7 @@
 import { PitchDetector } from 'pitchy';
 
+import { convertHzToMidi } from '../../dev/synthesis/pitch-units';
+
 /** 23 ms at 44.1 kHz: five periods of A3, and short against a vibrato cycle. */
 const WINDOW_FRAME_COUNT = 1024;
 
@@ -14,5 +16,5 @@ export function measurePitchMidi(
   const startFrame = Math.round(timeSec * sampleRate - WINDOW_FRAME_COUNT / 2);
   const window = samples.subarray(startFrame, startFrame + WINDOW_FRAME_COUNT);
   const [pitchHz] = detector.findPitch(window, sampleRate);
-  return 69 + 12 * Math.log2(pitchHz / 440);
+  return convertHzToMidi(pitchHz);
 }

@@ -12,3 +12,6 @@ export const MIN_RELIABLE_CONFIDENCE = 0.5;
 
 /** The level that meters report for digital silence. */
 export const SILENCE_DB = -120;
+
+/** The frame rate of the engine's pitch tracks and curves. */
+export const PITCH_FRAMES_PER_SEC = 100;

@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit/math/range';
 
+import { PITCH_FRAMES_PER_SEC } from '../../../../audio/limits';
 import type { PitchCurve, TimeRange } from '../../../../native/audio-module';
 import type { GraphScale } from './graph-geometry';
 
@@ -9,8 +10,6 @@ export const MAX_STRIP_HEIGHT = 256;
 
 /** Paths use tenths of a point, because integers convert to text much faster than fractions. */
 export const PATH_UNITS_PER_POINT = 10;
-
-const FRAMES_PER_SEC = 100;
 
 /** In points. Closer vertices lengthen a path without changing its look. */
 const MIN_VERTEX_SPACING = 1.2;
@@ -48,18 +47,18 @@ export function buildCurvePath(
   scale: GraphScale,
 ): CurvePath {
   const pitches = curve[series];
-  const curveStartFrame = Math.round(curve.startSec * FRAMES_PER_SEC);
-  const pointsPerFrame = scale.pointsPerSec / FRAMES_PER_SEC;
+  const curveStartFrame = Math.round(curve.startSec * PITCH_FRAMES_PER_SEC);
+  const pointsPerFrame = scale.pointsPerSec / PITCH_FRAMES_PER_SEC;
   const frameStride = Math.ceil(MIN_VERTEX_SPACING / pointsPerFrame);
   const { startSec, endSec } = getTileRange(tileIndex, tileIndex, scale);
   // A multiple of the stride, so that neighboring tiles share the vertices in their overlap.
-  const startFrame = Math.ceil((startSec * FRAMES_PER_SEC) / frameStride) * frameStride;
+  const startFrame = Math.ceil((startSec * PITCH_FRAMES_PER_SEC) / frameStride) * frameStride;
 
   const commands: string[] = [];
   let top = Infinity;
   let bottom = -Infinity;
   let command = 'M';
-  for (let frame = startFrame; frame < endSec * FRAMES_PER_SEC; frame += frameStride) {
+  for (let frame = startFrame; frame < endSec * PITCH_FRAMES_PER_SEC; frame += frameStride) {
     const midi = pitches[frame - curveStartFrame];
     if (midi) {
       const x = frame * pointsPerFrame - tileIndex * TILE_WIDTH;
